@@ -1,0 +1,4 @@
+// Skeleton; owner: ui
+export function createFakeSignInProviders() {
+  return {};
+}

@@ -1,0 +1,4 @@
+// Skeleton; owner: catalog
+export function createDevCatalogProviders() {
+  return {};
+}

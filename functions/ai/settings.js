@@ -1,0 +1,5 @@
+// Skeleton; owner: ai
+export const LANGUAGE_MODEL_SECRETS = [];
+export function createConfiguredLanguageModel() {
+  return {};
+}

@@ -1,0 +1,5 @@
+// Skeleton; owner: catalog
+export const CATALOG_SECRETS = [];
+export function createConfiguredCatalogProviders() {
+  return {};
+}

@@ -1,0 +1,34 @@
+import { chunk } from "es-toolkit";
+
+export const MAX_BATCH_SIZE = 500;
+
+/** Returns a snapshot's fields with its id, or null when the document does not exist. */
+export function getDocument(snapshot) {
+  return snapshot.exists ? { ...snapshot.data(), id: snapshot.id } : null;
+}
+
+export async function readDocument(firestore, path) {
+  return getDocument(await firestore.doc(path).get());
+}
+
+/** Calls `addWrite(batch, item)`, which must add one write, and commits the batches in parallel. */
+export async function writeInBatches(firestore, items, addWrite) {
+  await Promise.all(
+    chunk(items, MAX_BATCH_SIZE).map((batchItems) => {
+      const batch = firestore.batch();
+      batchItems.forEach((item) => addWrite(batch, item));
+      return batch.commit();
+    }),
+  );
+}
+
+/** Deletes every document that matches query, one page in memory at a time. Subcollections remain. */
+export async function deleteQueryResults(query) {
+  let page;
+  do {
+    page = await query.select().limit(MAX_BATCH_SIZE).get();
+    await writeInBatches(query.firestore, page.docs, (batch, snapshot) =>
+      batch.delete(snapshot.ref),
+    );
+  } while (page.size === MAX_BATCH_SIZE);
+}

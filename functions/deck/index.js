@@ -1,0 +1,4 @@
+// Skeleton; owner: deck
+export function createDeckFunctions() {
+  return {};
+}

@@ -1,0 +1,4 @@
+// Skeleton; owner: ai
+export function createDeletionFunctions() {
+  return {};
+}

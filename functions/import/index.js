@@ -1,0 +1,4 @@
+// Skeleton; owner: import
+export function createImportFunctions() {
+  return {};
+}

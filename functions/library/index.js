@@ -1,0 +1,4 @@
+// Skeleton; owner: lead
+export function createLibraryFunctions() {
+  return {};
+}

@@ -1,0 +1,4 @@
+// Skeleton; owner: polls
+export function createPollFunctions() {
+  return {};
+}

@@ -1,0 +1,4 @@
+// Skeleton; owner: social
+export function createSocialFunctions() {
+  return {};
+}

@@ -1,0 +1,2 @@
+// Skeleton; owner: social
+export const unavailablePushSender = {};

@@ -1,0 +1,2 @@
+// Skeleton; owner: import
+export const importRoutes = [];

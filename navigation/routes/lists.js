@@ -1,0 +1,2 @@
+// Skeleton; owner: lead
+export const listsRoutes = [];

@@ -1,0 +1,2 @@
+// Skeleton; owner: polls
+export const pollsRoutes = [];

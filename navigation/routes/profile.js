@@ -1,0 +1,2 @@
+// Skeleton; owner: library
+export const profileRoutes = [];

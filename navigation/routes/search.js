@@ -1,0 +1,2 @@
+// Skeleton; owner: catalog
+export const searchRoutes = [];

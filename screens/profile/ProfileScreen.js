@@ -1,0 +1,4 @@
+// Skeleton; owner: library
+export function ProfileScreen() {
+  return null;
+}

@@ -1,0 +1,2 @@
+// Skeleton; owner: ai
+export const unavailableBillingService = {};

@@ -1,0 +1,4 @@
+// Skeleton; owner: ui
+export function createSignInProviders() {
+  return {};
+}
