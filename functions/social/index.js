@@ -1,4 +1,80 @@
-// Skeleton; owner: social
-export function createSocialFunctions() {
-  return {};
+import {
+  commentDeletionSchema,
+  inviteCancellationSchema,
+  listInviteSchema,
+  pushTokenSchema,
+} from "@backrow/domain/social";
+import { onDocumentUpdated, onDocumentWritten } from "firebase-functions/v2/firestore";
+import { defineCallable } from "../common/callable.js";
+import { deleteComment, deleteEventComments, syncComment } from "./comments.js";
+import { fanOutEvent, retractEvent } from "./feed.js";
+import { applyFollow, applyUnfollow } from "./follows.js";
+import { syncInviteNotification } from "./invites.js";
+import { cancelListInvite, inviteToList } from "./listInvites.js";
+import { registerPushToken, unregisterPushToken } from "./push.js";
+import { refreshUserSummaries } from "./userSummaries.js";
+
+/** A handler takes only ids from its event and reads the current state, so a retry is safe. */
+function getTriggerOptions(document) {
+  return { document, retry: true };
+}
+
+/** Returns a written document's fields, or its last fields when the write deleted it. */
+function getChangedFields({ before, after }) {
+  return after.data() ?? before.data();
+}
+
+function createTriggers(context) {
+  return {
+    onActivityWritten: onDocumentWritten(
+      { ...getTriggerOptions("activity/{activityId}"), timeoutSeconds: 540 },
+      async ({ data, params: { activityId } }) => {
+        if (data.after.exists) {
+          await fanOutEvent(context, { activityId, actorId: data.after.get("actorId") });
+        } else {
+          await retractEvent(context, { activityId });
+          await deleteEventComments(context, { activityId });
+        }
+      },
+    ),
+    onCommentWritten: onDocumentWritten(
+      getTriggerOptions("activity/{activityId}/comments/{commentId}"),
+      ({ params }) => syncComment(context, params),
+    ),
+    onFollowWritten: onDocumentWritten(getTriggerOptions("follows/{followId}"), ({ data }) => {
+      const follow = getChangedFields(data);
+      return data.after.exists ? applyFollow(context, follow) : applyUnfollow(context, follow);
+    }),
+    onInviteWritten: onDocumentWritten(
+      getTriggerOptions("invites/{inviteId}"),
+      ({ data, params: { inviteId } }) =>
+        syncInviteNotification(context, { inviteId, toId: getChangedFields(data).toId }),
+    ),
+    onProfileUpdated: onDocumentUpdated(getTriggerOptions("profiles/{userId}"), ({ params }) =>
+      refreshUserSummaries(context, params),
+    ),
+  };
+}
+
+export function createSocialFunctions(context) {
+  return {
+    ...createTriggers(context),
+    inviteToList: defineCallable(context, { schema: listInviteSchema, handler: inviteToList }),
+    cancelListInvite: defineCallable(context, {
+      schema: inviteCancellationSchema,
+      handler: cancelListInvite,
+    }),
+    deleteComment: defineCallable(context, {
+      schema: commentDeletionSchema,
+      handler: deleteComment,
+    }),
+    registerPushToken: defineCallable(context, {
+      schema: pushTokenSchema,
+      handler: registerPushToken,
+    }),
+    unregisterPushToken: defineCallable(context, {
+      schema: pushTokenSchema,
+      handler: unregisterPushToken,
+    }),
+  };
 }

@@ -1,4 +1,10 @@
-// Skeleton; owner: social
+/** Returns a push sender that records each message in `messages`. */
 export function createFakePushSender() {
-  return {};
+  const messages = [];
+  return {
+    messages,
+    async send(message) {
+      messages.push(message);
+    },
+  };
 }
