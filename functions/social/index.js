@@ -1,17 +1,24 @@
 import {
   commentDeletionSchema,
   inviteCancellationSchema,
+  inviteResponseSchema,
   listInviteSchema,
   pushTokenSchema,
 } from "@backrow/domain/social";
-import { onDocumentUpdated, onDocumentWritten } from "firebase-functions/v2/firestore";
+import {
+  onDocumentCreated,
+  onDocumentUpdated,
+  onDocumentWritten,
+} from "firebase-functions/v2/firestore";
 import { defineCallable } from "../common/callable.js";
+import { applyBlock } from "./blocks.js";
 import { deleteComment, deleteEventComments, syncComment } from "./comments.js";
 import { fanOutEvent, retractEvent } from "./feed.js";
 import { applyFollow, applyUnfollow } from "./follows.js";
 import { syncInviteNotification } from "./invites.js";
 import { cancelListInvite, inviteToList } from "./listInvites.js";
 import { registerPushToken, unregisterPushToken } from "./push.js";
+import { respondToInvite } from "./respondToInvite.js";
 import { refreshUserSummaries } from "./userSummaries.js";
 
 /** A handler takes only ids from its event and reads the current state, so a retry is safe. */
@@ -45,6 +52,9 @@ function createTriggers(context) {
       const follow = getChangedFields(data);
       return data.after.exists ? applyFollow(context, follow) : applyUnfollow(context, follow);
     }),
+    onBlockCreated: onDocumentCreated(getTriggerOptions("blocks/{blockId}"), ({ data }) =>
+      applyBlock(context, data.data()),
+    ),
     onInviteWritten: onDocumentWritten(
       getTriggerOptions("invites/{inviteId}"),
       ({ data, params: { inviteId } }) =>
@@ -60,6 +70,10 @@ export function createSocialFunctions(context) {
   return {
     ...createTriggers(context),
     inviteToList: defineCallable(context, { schema: listInviteSchema, handler: inviteToList }),
+    respondToInvite: defineCallable(context, {
+      schema: inviteResponseSchema,
+      handler: respondToInvite,
+    }),
     cancelListInvite: defineCallable(context, {
       schema: inviteCancellationSchema,
       handler: cancelListInvite,

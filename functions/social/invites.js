@@ -1,19 +1,27 @@
 import { AppError } from "@backrow/domain/errors";
 import { MAX_INVITES_PER_HOUR, getInviteId, getNotificationPath } from "@backrow/domain/social";
 import { millisecondsInHour } from "date-fns/constants";
+import { difference } from "es-toolkit";
 import { readDocument } from "../common/documents.js";
 import { notifyUsers } from "./notify.js";
 import { readRelationship } from "./relationship.js";
 
-/** One code covers every refusal, so that the sender cannot detect a block. */
-async function assertCanInvite(transaction, firestore, fromId, toId) {
-  const { canInteract, isFollowing, isFollowed } = await readRelationship(
-    transaction,
-    firestore,
-    fromId,
-    toId,
+/** Returns those of toIds that follow fromId or that fromId follows, with no block between them. */
+export async function filterInvitableIds(transaction, { firestore }, { fromId, toIds }) {
+  const relationships = await Promise.all(
+    toIds.map((toId) => readRelationship(transaction, firestore, fromId, toId)),
   );
-  if (!canInteract || !(isFollowing || isFollowed)) {
+  return toIds.filter((toId, index) => {
+    const { canInteract, isFollowing, isFollowed } = relationships[index];
+    return canInteract && (isFollowing || isFollowed);
+  });
+}
+
+/** One code covers every refusal, so that the sender cannot detect a block. */
+async function assertCanInvite(transaction, context, { fromId, toIds }) {
+  const invitableIds = await filterInvitableIds(transaction, context, { fromId, toIds });
+  const [toId] = difference(toIds, invitableIds);
+  if (toId) {
     throw new AppError("invite-not-allowed", `User ${fromId} cannot invite user ${toId}`, { toId });
   }
 }
@@ -41,13 +49,14 @@ function spendInvites(storedWindow, inviteCount, now) {
  */
 export async function createInvites(
   transaction,
-  { firestore, getNow },
-  { fromId, toIds, subject, listId = null, pollId = null, expiresAt = null },
+  context,
+  { fromId, toIds, subject, listId = null, pollId = null },
 ) {
+  const { firestore, getNow } = context;
   const createdAt = getNow();
   const rateLimit = await transaction.get(firestore.doc(`users/${fromId}/rateLimits/invites`));
   const rateWindow = spendInvites(rateLimit.data(), toIds.length, createdAt);
-  await Promise.all(toIds.map((toId) => assertCanInvite(transaction, firestore, fromId, toId)));
+  await assertCanInvite(transaction, context, { fromId, toIds });
 
   transaction.set(rateLimit.ref, rateWindow);
   for (const toId of toIds) {
@@ -60,7 +69,6 @@ export async function createInvites(
       subject,
       status: "pending",
       createdAt,
-      expiresAt,
     });
     // The notification of an earlier invite with this id would suppress the new one.
     transaction.delete(firestore.doc(getNotificationPath(toId, inviteId)));
@@ -68,7 +76,7 @@ export async function createInvites(
 }
 
 function notifyInvitee(context, invite) {
-  const { id, listId, pollId, subject, status, expiresAt } = invite;
+  const { id, listId, pollId, subject, status } = invite;
   const inviteRef = context.firestore.doc(`invites/${id}`);
   return notifyUsers(context, {
     recipientIds: [invite.toId],
@@ -80,7 +88,6 @@ function notifyInvitee(context, invite) {
     pollId,
     subject,
     status,
-    expiresAt,
     isCurrent: async (transaction) =>
       (await transaction.get(inviteRef)).get("status") === "pending",
   });
