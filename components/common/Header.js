@@ -1,0 +1,51 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { spacing } from "../../theme";
+import { IconButton } from "./IconButton";
+import { Text } from "./Text";
+
+export function Header({ title, subtitle, hasBackButton = false, onBack, actions, style }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <View style={[styles.header, style]}>
+      {hasBackButton && (
+        <IconButton
+          icon="chevron-back"
+          label={t("back")}
+          onPress={onBack ?? (() => navigation.goBack())}
+        />
+      )}
+      <View style={styles.titles}>
+        {Boolean(title) && (
+          <Text
+            accessibilityRole="header"
+            variant={hasBackButton ? "heading" : "title"}
+            numberOfLines={1}
+          >
+            {title}
+          </Text>
+        )}
+        {Boolean(subtitle) && (
+          <Text variant="small" color="textSecondary" numberOfLines={1}>
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {actions && <View style={styles.actions}>{actions}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.md,
+  },
+  titles: { flex: 1 },
+  actions: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+});

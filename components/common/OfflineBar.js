@@ -1,0 +1,37 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useIsOnline } from "../../hooks/useIsOnline";
+import { createStyles, getTint, radius, spacing } from "../../theme";
+import { Icon } from "./Icon";
+import { Text } from "./Text";
+
+export function OfflineBar({ message, style }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isOnline = useIsOnline();
+  if (isOnline) return null;
+  return (
+    <View accessible accessibilityLiveRegion="polite" style={[styles.bar, style]}>
+      <Icon name="cloud-offline" size={16} color="warning" />
+      <Text variant="small" weight="bold" color="warning">
+        {t("offlineBar.title")}
+      </Text>
+      <Text variant="small" style={styles.message}>
+        {message ?? t("offlineBar.message")}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  bar: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.control,
+    backgroundColor: getTint(colors.warning),
+  },
+  message: { flex: 1 },
+}));
