@@ -1,0 +1,134 @@
+import { splitFinalYear } from "@backrow/domain/titleNames";
+import { uniq } from "es-toolkit";
+import { sortByPopularity } from "../indexTitles.js";
+import { getColonPrefixes, getExactKey, getLooseKey, splitSubtitle } from "./nameKeys.js";
+import { parseTitleQuery } from "./titleQuery.js";
+
+const MAX_ALTERNATIVE_COUNT = 4;
+
+export const UNMATCHED_RESULT = {
+  status: "unmatched",
+  title: null,
+  alternatives: [],
+  isEpisode: false,
+  matchedBy: null,
+};
+
+/** Returns a function from a key to the titles for which getKeys returned it. */
+function createLookupTable(titles, getKeys) {
+  const titlesByKey = new Map();
+  for (const title of titles) {
+    for (const key of getKeys(title).filter(Boolean)) {
+      if (!titlesByKey.has(key)) titlesByKey.set(key, []);
+      titlesByKey.get(key).push(title);
+    }
+  }
+  return (key) => titlesByKey.get(key) ?? [];
+}
+
+/** Takes the most popular of candidates. Returns null when there are none. */
+function createResult(candidates, { matchedBy, hasConflict = false, isEpisode = false }) {
+  if (candidates.length === 0) {
+    return null;
+  }
+  const [title, ...alternatives] = sortByPopularity(uniq(candidates));
+  return {
+    status: hasConflict || alternatives.length > 0 ? "uncertain" : "matched",
+    title,
+    alternatives: alternatives.slice(0, MAX_ALTERNATIVE_COUNT),
+    isEpisode,
+    matchedBy,
+  };
+}
+
+/** Returns the candidates of that year or, when there are none, of the adjacent years. */
+function filterByYear(candidates, year) {
+  const exactMatches = candidates.filter((title) => title.year === year);
+  return exactMatches.length > 0
+    ? exactMatches
+    : candidates.filter((title) => Math.abs(title.year - year) === 1);
+}
+
+function filterByType(candidates, type) {
+  return type === null ? candidates : candidates.filter((title) => title.type === type);
+}
+
+function hasOtherImdbId(title, imdbId) {
+  return imdbId !== null && title.imdbId !== null && title.imdbId !== imdbId;
+}
+
+/**
+ * Returns `{ matchTitle(query) }` over titles. A query is
+ * `{ name, originalName, year, imdbId, type }`; all but name are optional. It is matched by IMDb
+ * id, then by name and year, then by name alone, then as an episode of a show.
+ */
+export function createTitleMatcher(titles) {
+  const findByImdbId = createLookupTable(titles, (title) => [title.imdbId]);
+  const findByExactKey = createLookupTable(titles, (title) => [getExactKey(title.name)]);
+  const findByLooseKey = createLookupTable(titles, (title) => [getLooseKey(title.name)]);
+  const findByPartKey = createLookupTable(titles, (title) =>
+    splitSubtitle(title.name).map(getLooseKey),
+  );
+
+  function findByNames(names) {
+    return names.map(getExactKey).flatMap(findByExactKey);
+  }
+
+  function matchByYear({ names, year, imdbId, type }) {
+    if (year === null) {
+      return null;
+    }
+    function matchAmong(candidates) {
+      const eligibleTitles = filterByType(candidates, type).filter(
+        (title) => !hasOtherImdbId(title, imdbId),
+      );
+      return createResult(filterByYear(eligibleTitles, year), { matchedBy: "year" });
+    }
+    const looseKeys = names.map(getLooseKey);
+    return (
+      matchAmong(findByNames(names)) ??
+      matchAmong(looseKeys.flatMap(findByLooseKey)) ??
+      // "Dune" (2021) is "Dune: Part One". In an adjacent year it could be a sequel.
+      matchAmong(looseKeys.flatMap(findByPartKey).filter((title) => title.year === year))
+    );
+  }
+
+  /** Some sources list a miniseries as a movie. */
+  function matchOtherType({ names, year }) {
+    const candidates = year === null ? [] : filterByYear(findByNames(names), year);
+    return createResult(candidates, { matchedBy: "name", hasConflict: true });
+  }
+
+  function matchByName({ names, year, imdbId, type }) {
+    const candidates = filterByType(findByNames(names), type);
+    const hasConflict = year !== null || candidates.some((title) => hasOtherImdbId(title, imdbId));
+    return createResult(candidates, { matchedBy: "name", hasConflict });
+  }
+
+  /** prefix can end in a qualifier: "Doctor Who (2005)", "The Office (U.S.)". */
+  function findShows(prefix) {
+    const { name, year } = splitFinalYear(prefix);
+    const shows = filterByType(findByNames([name, name.replace(/\([A-Z.]+\)\s*$/, "")]), "show");
+    return year === null ? shows : filterByYear(shows, year);
+  }
+
+  function matchEpisode({ names, canBeEpisode }) {
+    const prefixes = canBeEpisode ? names.flatMap(getColonPrefixes) : [];
+    const shows = prefixes.map(findShows).find((candidates) => candidates.length > 0);
+    return createResult(shows ?? [], { matchedBy: "name", isEpisode: true });
+  }
+
+  function matchTitle(rawQuery) {
+    const query = parseTitleQuery(rawQuery);
+    return (
+      createResult(findByImdbId(query.imdbId), { matchedBy: "id" }) ??
+      matchByYear(query) ??
+      matchOtherType(query) ??
+      matchByName(query) ??
+      matchEpisode(query) ??
+      UNMATCHED_RESULT
+    );
+  }
+
+  return { matchTitle };
+}

@@ -1,0 +1,3 @@
+export function getAvailabilityId(titleId, country) {
+  return `${titleId}_${country}`;
+}
