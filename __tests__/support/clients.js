@@ -1,0 +1,43 @@
+import { randomUUID } from "node:crypto";
+import { deleteApp, initializeApp } from "firebase/app";
+import { inMemoryPersistence, initializeAuth } from "firebase/auth";
+import { getFirestore, setLogLevel, terminate } from "firebase/firestore";
+import { getFunctions, httpsCallable } from "firebase/functions";
+import { connectEmulators } from "../../dev/emulators/connectEmulators.js";
+import { FIREBASE_CONFIG, getPorts } from "../../dev/emulators/project.js";
+import { addCleanup } from "./cleanup.js";
+
+// Firestore logs a warning for every denied write, which its caller already receives as an error.
+setLogLevel("error");
+
+export async function closeFirebase({ app, firestore }) {
+  await terminate(firestore);
+  await deleteApp(app);
+}
+
+/**
+ * Returns a signed-out client of the emulators. Its `call(name, input)` resolves to a callable's
+ * result, or rejects with an error whose `code` is the AppError's.
+ */
+export function createTestClient() {
+  const app = initializeApp(FIREBASE_CONFIG, randomUUID());
+  const firebase = {
+    app,
+    auth: initializeAuth(app, { persistence: inMemoryPersistence }),
+    firestore: getFirestore(app),
+    functions: getFunctions(app),
+  };
+  connectEmulators(firebase, "127.0.0.1", getPorts());
+  addCleanup(() => closeFirebase(firebase));
+
+  async function call(name, input) {
+    try {
+      return (await httpsCallable(firebase.functions, `api-${name}`)(input)).data;
+    } catch (error) {
+      error.code = error.details?.code ?? error.code;
+      throw error;
+    }
+  }
+
+  return { ...firebase, call };
+}

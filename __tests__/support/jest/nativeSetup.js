@@ -1,0 +1,42 @@
+import "react-native-gesture-handler/jestSetup";
+import { configure } from "@testing-library/react-native";
+import { setUpTests } from "react-native-reanimated";
+
+Object.assign(globalThis, globalThis.nodeGlobals);
+setUpTests();
+configure({ asyncUtilTimeout: 30_000 });
+
+jest.mock("@react-native-async-storage/async-storage", () =>
+  require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
+
+jest.mock("@react-native-community/netinfo", () =>
+  require("@react-native-community/netinfo/jest/netinfo-mock"),
+);
+
+jest.mock(
+  "react-native-safe-area-context",
+  () => require("react-native-safe-area-context/jest/mock").default,
+);
+
+jest.mock("expo-crypto", () => ({
+  ...jest.requireActual("expo-crypto"),
+  randomUUID: require("node:crypto").randomUUID,
+}));
+
+jest.mock("@react-native-community/datetimepicker", () => ({
+  __esModule: true,
+  default: "DateTimePicker",
+  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
+}));
+
+// FlashList renders only the rows that fit, so it needs sizes. Its own jestSetup breaks the import.
+jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
+  const screenLayout = { x: 0, y: 0, width: 390, height: 844 };
+  return {
+    ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
+    measureParentSize: () => screenLayout,
+    measureFirstChildLayout: () => screenLayout,
+    measureItemLayout: () => ({ ...screenLayout, height: 80 }),
+  };
+});

@@ -1,0 +1,7 @@
+module.exports = {
+  presets: ["babel-preset-expo"],
+  env: {
+    // Jest runs CommonJS, so import() must become require().
+    test: { plugins: ["@babel/plugin-transform-dynamic-import"] },
+  },
+};
