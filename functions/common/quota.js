@@ -1,29 +1,12 @@
 import { AppError } from "@backrow/domain/errors";
-import { QUOTA_UNITS, getLimits } from "@backrow/domain/limits";
+import { getLimits } from "@backrow/domain/limits";
+import { QUOTA_PERIODS, createPeriod } from "@backrow/domain/quotaPeriods";
 import { TZDate, tz } from "@date-fns/tz";
-import { addDays } from "date-fns/addDays";
-import { lightFormat } from "date-fns/lightFormat";
 import { parseISO } from "date-fns/parseISO";
-import { startOfDay } from "date-fns/startOfDay";
-import { startOfISOWeek } from "date-fns/startOfISOWeek";
 import { sortBy } from "es-toolkit";
 
 /** Bounds how far back an offline swipe can be counted. */
 export const RETAINED_PERIOD_COUNT = 32;
-
-const UNITS = {
-  day: { getStart: startOfDay, dayCount: 1 },
-  week: { getStart: startOfISOWeek, dayCount: 7 },
-};
-
-function createPeriod(start, dayCount) {
-  return {
-    key: lightFormat(start, "yyyy-MM-dd"),
-    count: 0,
-    startsAt: start.getTime(),
-    resetsAt: addDays(start, dayCount).getTime(),
-  };
-}
 
 /**
  * Returns the period that contains the instant `at`. A stored period keeps its bounds, so a new
@@ -36,7 +19,7 @@ export function getQuotaPeriod({ usage, quotaName, user, at }) {
     return storedPeriod;
   }
 
-  const { getStart, dayCount } = UNITS[QUOTA_UNITS[quotaName]];
+  const { getStart, dayCount } = QUOTA_PERIODS[quotaName];
   let period = createPeriod(getStart(new TZDate(at, user.timeZone)), dayCount);
   const previousPeriod = periods.findLast(({ resetsAt }) => resetsAt <= at);
   // After a move west the local date can repeat. Each date grants one quota, so take the next.

@@ -1,4 +1,9 @@
-// Skeleton; owner: lead
-export function createLibraryFunctions() {
-  return {};
+import { syncRequestSchema } from "@backrow/domain/mutations/schema";
+import { defineCallable } from "../common/callable.js";
+import { syncMutations } from "./syncMutations.js";
+
+export function createLibraryFunctions(context) {
+  return {
+    syncMutations: defineCallable(context, { schema: syncRequestSchema, handler: syncMutations }),
+  };
 }
