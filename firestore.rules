@@ -157,6 +157,10 @@ service cloud.firestore {
       allow delete: if isUser(followId.split('_')[0]);
     }
 
+    match /recentFollowees/{userId} {
+      allow get: if isUser(userId);
+    }
+
     match /blocks/{blockId} {
       function isValidBlock(block) {
         return hasExactKeys(['blockerId', 'blockedId', 'createdAt'])

@@ -1,0 +1,6 @@
+import { useSelector } from "react-redux";
+import { selectIsOnline } from "../store/connectivitySlice";
+
+export function useIsOnline() {
+  return useSelector(selectIsOnline);
+}

@@ -1,0 +1,12 @@
+import { useGetListsQuery } from "../store/libraryApi";
+
+const NO_LISTS = [];
+
+function selectLists({ data, isLoading }) {
+  return { lists: data ?? NO_LISTS, isLoading };
+}
+
+/** Returns `{ lists, isLoading }`: every list of which the user is a member, queued edits included. */
+export function useLists() {
+  return useGetListsQuery(undefined, { selectFromResult: selectLists });
+}

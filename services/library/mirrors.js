@@ -1,0 +1,77 @@
+import { getCollectionId, getListPath } from "@backrow/domain/paths";
+import { difference } from "es-toolkit";
+import { collection, query, where } from "firebase/firestore";
+import { subscribeToServerSnapshots } from "../firestore";
+import { deleteListItems, getChildPathRange, storeServerDocuments } from "./documents";
+import { getVersionedDocument } from "./replication";
+
+/**
+ * Keeps the stored documents that match condition equal to the result of source. The first snapshot
+ * removes whatever it lacks. A later one removes only what the previous one held, because a
+ * syncMutations response can store a new document before any snapshot contains it.
+ */
+function mirrorQuery(database, { source, condition, parameters }, onError) {
+  let previousPaths = null;
+
+  async function storeSnapshot(connection, changedCollections, snapshot) {
+    const changedSnapshots = previousPaths
+      ? snapshot
+          .docChanges()
+          .filter(({ type }) => type !== "removed")
+          .map(({ doc }) => doc)
+      : snapshot.docs;
+    if (!previousPaths) {
+      const rows = await connection.getAllAsync(
+        `SELECT path FROM documents WHERE ${condition} AND server_data != 'null'`,
+        parameters,
+      );
+      previousPaths = rows.map((row) => row.path);
+    }
+    const paths = snapshot.docs.map(({ ref }) => ref.path);
+    for (const path of difference(previousPaths, paths)) {
+      await connection.runAsync("UPDATE documents SET server_data = 'null' WHERE path = ?", [path]);
+      await deleteListItems(connection, path);
+      changedCollections.add(getCollectionId(path));
+    }
+    await storeServerDocuments(
+      connection,
+      changedCollections,
+      changedSnapshots.map(getVersionedDocument),
+    );
+    previousPaths = paths;
+  }
+
+  function handleSnapshot(snapshot) {
+    database
+      .write((connection, changedCollections) =>
+        storeSnapshot(connection, changedCollections, snapshot),
+      )
+      .catch(onError);
+  }
+
+  return subscribeToServerSnapshots(source, handleSnapshot, onError);
+}
+
+/** Copies the lists of which the user is a member to SQLite. Returns a stop function. */
+export function mirrorLists({ firebase, database }, userId, onError) {
+  const source = query(
+    collection(firebase.firestore, "lists"),
+    where("memberIds", "array-contains", userId),
+  );
+  return mirrorQuery(
+    database,
+    { source, condition: "collection = ?", parameters: ["lists"] },
+    onError,
+  );
+}
+
+/** Copies the items of another user's collaborative list to SQLite. Returns a stop function. */
+export function mirrorListItems({ firebase, database }, listId, onError) {
+  const listPath = getListPath(listId);
+  const source = collection(firebase.firestore, listPath, "items");
+  return mirrorQuery(
+    database,
+    { source, condition: "path BETWEEN ? AND ?", parameters: getChildPathRange(listPath) },
+    onError,
+  );
+}

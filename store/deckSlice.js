@@ -1,0 +1,4 @@
+// Skeleton; owner: deck
+import { createSlice } from "@reduxjs/toolkit";
+
+export const deckSlice = createSlice({ name: "deck", initialState: {}, reducers: {} });
