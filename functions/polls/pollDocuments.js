@@ -1,17 +1,23 @@
 import { AppError } from "@backrow/domain/errors";
 import { getTitleSummary } from "@backrow/domain/titles";
+import { getUserSummary } from "@backrow/domain/users";
+import { compact } from "es-toolkit";
 import { getDocument } from "../common/documents.js";
 
 export function getPollReference(firestore, pollId) {
   return firestore.doc(`polls/${pollId}`);
 }
 
-/** Returns the poll, or throws "poll-not-found" when userId may not read it. */
+/** One code covers a missing poll and a foreign one, so an outsider learns nothing. */
+export function assertParticipant(poll, { pollId, userId }) {
+  if (!poll?.participantIds.includes(userId)) {
+    throw new AppError("poll-not-found", `polls/${pollId} has no participant ${userId}`);
+  }
+}
+
 export async function readPollAsParticipant(transaction, pollReference, userId) {
   const poll = getDocument(await transaction.get(pollReference));
-  if (!poll?.participantIds.includes(userId)) {
-    throw new AppError("poll-not-found", `${pollReference.path} has no participant ${userId}`);
-  }
+  assertParticipant(poll, { pollId: pollReference.id, userId });
   return poll;
 }
 
@@ -24,4 +30,12 @@ export async function readTitleSummaries(catalog, titleIds) {
     }
     return getTitleSummary(titlesById.get(titleId));
   });
+}
+
+/** Returns the summaries of those of userIds that have a profile. */
+export async function readUserSummaries(transaction, firestore, userIds) {
+  const profiles = await transaction.getAll(
+    ...userIds.map((id) => firestore.doc(`profiles/${id}`)),
+  );
+  return compact(profiles.map(getDocument)).map(getUserSummary);
 }
