@@ -2,16 +2,16 @@ import { createHash } from "node:crypto";
 import { normalizeName } from "@backrow/domain/titleNames";
 import { compact } from "es-toolkit";
 
-/**
- * A lookup is one provider request that returns an array of titles. Its key is a hash, so the
- * lookup cache stores no text that a user typed.
- */
+/** Returns a hash, so that the lookup cache stores no text that a user typed. */
+export function getLookupKey(keyParts) {
+  return createHash("sha256").update(keyParts.join("|")).digest("hex");
+}
+
+/** A lookup is one provider request that returns an array of titles. */
 function createLookup(provider, keyParts, fetchTitles) {
   return {
     provider,
-    key: createHash("sha256")
-      .update([provider, ...keyParts].join("|"))
-      .digest("hex"),
+    key: getLookupKey([provider, ...keyParts]),
     send: async (providers) => compact([await fetchTitles(providers[provider])].flat()),
   };
 }

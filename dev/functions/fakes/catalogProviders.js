@@ -1,5 +1,6 @@
 import { normalizeName } from "@backrow/domain/titleNames";
 import { once } from "es-toolkit";
+import { createConfiguredCatalogProviders } from "../../../functions/catalog/settings.js";
 import { loadDevCatalog } from "../../seed/loadCatalog.js";
 
 const SEARCH_PAGE_SIZE = 10;
@@ -49,6 +50,9 @@ export function createFakeCatalogProviders(loadTitles) {
   };
 }
 
+/** Returns the real clients when OMDB_API_KEY is set, otherwise stand-ins over the dev catalog. */
 export function createDevCatalogProviders() {
-  return createFakeCatalogProviders(once(() => loadDevCatalog().titles));
+  return process.env.OMDB_API_KEY
+    ? createConfiguredCatalogProviders()
+    : createFakeCatalogProviders(once(() => loadDevCatalog().titles));
 }

@@ -1,6 +1,7 @@
 import { normalizeName } from "@backrow/domain/titleNames";
 
-const IGNORED_WORDS = new Set(["the", "a", "an", "and", "part", "chapter", "vol", "volume"]);
+const IGNORED_WORDS = new Set(["the", "a", "an", "and"]);
+const NUMERAL_LABELS = new Set(["part", "chapter", "episode", "vol", "volume"]);
 
 const NUMERAL_SPELLINGS = [
   [
@@ -24,6 +25,10 @@ const NUMBERS_BY_WORD = new Map(
   NUMERAL_SPELLINGS.flatMap((words) => words.map((word, index) => [word, index + 1])),
 );
 
+function isNumeral(word) {
+  return NUMBERS_BY_WORD.has(word) || /^\d+$/.test(word);
+}
+
 /** Equal for names that differ only in case, accents, punctuation or spacing. */
 export function getExactKey(name) {
   return normalizeName(name).replaceAll(" ", "");
@@ -31,17 +36,24 @@ export function getExactKey(name) {
 
 /** Also equal across articles and numeral spellings: "Godfather 2, The", "The Godfather Part II". */
 export function getLooseKey(name) {
-  return normalizeName(name)
-    .split(" ")
+  const words = normalizeName(name).split(" ");
+  return words
+    .filter((word, index) => !(NUMERAL_LABELS.has(word) && isNumeral(words[index + 1])))
     .filter((word) => !IGNORED_WORDS.has(word))
     .map((word) => NUMBERS_BY_WORD.get(word) ?? word)
     .join("");
 }
 
-/** Returns the main title and the subtitle of a name that has both, otherwise []. */
-export function splitSubtitle(name) {
-  const match = /^(.+?)(?::\s|\s[-–]\s|(?:\sor)?\s\()(.+)$/.exec(name);
-  return match ? [match[1], match[2]] : [];
+/** Returns the words of name that are numerals, which tell one sequel from the next. */
+export function getNumeralKey(name) {
+  return normalizeName(name).split(" ").filter(isNumeral).join(" ");
+}
+
+/** Returns the main title, the last subtitle and both together, or [] without a subtitle. */
+export function getShortNames(name) {
+  const [mainTitle, ...subtitles] = name.split(/:\s|\s[-–]\s|(?:\sor)?\s\(/);
+  const subtitle = subtitles.at(-1);
+  return subtitle ? [mainTitle, subtitle, `${mainTitle} ${subtitle}`] : [];
 }
 
 /** Returns the prefixes of name that end before a colon, longest first. */

@@ -1,7 +1,8 @@
 import { splitFinalYear } from "@backrow/domain/titleNames";
 import { uniq } from "es-toolkit";
 import { sortByPopularity } from "../indexTitles.js";
-import { getColonPrefixes, getExactKey, getLooseKey, splitSubtitle } from "./nameKeys.js";
+import { getColonPrefixes, getShortNames } from "./nameKeys.js";
+import { createTitleFinder } from "./titleFinder.js";
 import { parseTitleQuery } from "./titleQuery.js";
 
 const MAX_ALTERNATIVE_COUNT = 4;
@@ -13,18 +14,6 @@ export const UNMATCHED_RESULT = {
   isEpisode: false,
   matchedBy: null,
 };
-
-/** Returns a function from a key to the titles for which getKeys returned it. */
-function createLookupTable(titles, getKeys) {
-  const titlesByKey = new Map();
-  for (const title of titles) {
-    for (const key of getKeys(title).filter(Boolean)) {
-      if (!titlesByKey.has(key)) titlesByKey.set(key, []);
-      titlesByKey.get(key).push(title);
-    }
-  }
-  return (key) => titlesByKey.get(key) ?? [];
-}
 
 /** Takes the most popular of candidates. Returns null when there are none. */
 function createResult(candidates, { matchedBy, hasConflict = false, isEpisode = false }) {
@@ -63,16 +52,7 @@ function hasOtherImdbId(title, imdbId) {
  * id, then by name and year, then by name alone, then as an episode of a show.
  */
 export function createTitleMatcher(titles) {
-  const findByImdbId = createLookupTable(titles, (title) => [title.imdbId]);
-  const findByExactKey = createLookupTable(titles, (title) => [getExactKey(title.name)]);
-  const findByLooseKey = createLookupTable(titles, (title) => [getLooseKey(title.name)]);
-  const findByPartKey = createLookupTable(titles, (title) =>
-    splitSubtitle(title.name).map(getLooseKey),
-  );
-
-  function findByNames(names) {
-    return names.map(getExactKey).flatMap(findByExactKey);
-  }
+  const finder = createTitleFinder(titles);
 
   function matchByYear({ names, year, imdbId, type }) {
     if (year === null) {
@@ -84,23 +64,30 @@ export function createTitleMatcher(titles) {
       );
       return createResult(filterByYear(eligibleTitles, year), { matchedBy: "year" });
     }
-    const looseKeys = names.map(getLooseKey);
     return (
-      matchAmong(findByNames(names)) ??
-      matchAmong(looseKeys.flatMap(findByLooseKey)) ??
-      // "Dune" (2021) is "Dune: Part One". In an adjacent year it could be a sequel.
-      matchAmong(looseKeys.flatMap(findByPartKey).filter((title) => title.year === year))
+      matchAmong(finder.findByNames(names)) ??
+      // In an adjacent year, a merely similar name is too often a sequel or another film.
+      matchAmong(finder.findByLooseNames(names, year)) ??
+      matchAmong(finder.findByShortNames(names, year))
     );
   }
 
-  /** Some sources list a miniseries as a movie. */
-  function matchOtherType({ names, year }) {
-    const candidates = year === null ? [] : filterByYear(findByNames(names), year);
+  /** Guesses a miniseries listed as a movie, a misspelling, or a subtitle that the catalog omits. */
+  function guessByYear({ names, year, canBeEpisode }) {
+    if (year === null) {
+      return null;
+    }
+    const mainTitles = canBeEpisode ? [] : names.flatMap((name) => getShortNames(name).slice(0, 1));
+    const candidates = [
+      ...filterByYear(finder.findByNames(names), year),
+      ...finder.findByMisspelledNames(names, year),
+      ...filterByType(finder.findByLooseNames(mainTitles, year), "movie"),
+    ];
     return createResult(candidates, { matchedBy: "name", hasConflict: true });
   }
 
   function matchByName({ names, year, imdbId, type }) {
-    const candidates = filterByType(findByNames(names), type);
+    const candidates = filterByType(finder.findByNames(names), type);
     const hasConflict = year !== null || candidates.some((title) => hasOtherImdbId(title, imdbId));
     return createResult(candidates, { matchedBy: "name", hasConflict });
   }
@@ -108,7 +95,10 @@ export function createTitleMatcher(titles) {
   /** prefix can end in a qualifier: "Doctor Who (2005)", "The Office (U.S.)". */
   function findShows(prefix) {
     const { name, year } = splitFinalYear(prefix);
-    const shows = filterByType(findByNames([name, name.replace(/\([A-Z.]+\)\s*$/, "")]), "show");
+    const shows = filterByType(
+      finder.findByNames([name, name.replace(/\([A-Z.]+\)\s*$/, "")]),
+      "show",
+    );
     return year === null ? shows : filterByYear(shows, year);
   }
 
@@ -121,9 +111,9 @@ export function createTitleMatcher(titles) {
   function matchTitle(rawQuery) {
     const query = parseTitleQuery(rawQuery);
     return (
-      createResult(findByImdbId(query.imdbId), { matchedBy: "id" }) ??
+      createResult(finder.findByImdbId(query.imdbId), { matchedBy: "id" }) ??
       matchByYear(query) ??
-      matchOtherType(query) ??
+      guessByYear(query) ??
       matchByName(query) ??
       matchEpisode(query) ??
       UNMATCHED_RESULT
