@@ -71,6 +71,10 @@ export async function signInWithProvider({ auth }, signInProviders, method) {
   }
 }
 
+export function getProviderDisplayName({ auth }) {
+  return auth.currentUser?.displayName ?? "";
+}
+
 /** Also resolves for an unknown email, so that the result does not reveal who has an account. */
 export async function sendPasswordReset({ auth }, email) {
   const request = sendPasswordResetEmail(auth, email).catch((error) => {

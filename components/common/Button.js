@@ -11,6 +11,7 @@ const VARIANTS = {
   secondary: { color: "text" },
   ghost: { color: "accent" },
   danger: { color: "onFill" },
+  inverse: { color: "onInverse" },
 };
 
 export function Button({
@@ -68,6 +69,7 @@ const useStyles = createStyles(({ colors }) => ({
   small: { minHeight: 36, paddingHorizontal: spacing.md, gap: 6 },
   secondary: { backgroundColor: colors.control, borderWidth: 1, borderColor: colors.controlBorder },
   danger: { backgroundColor: colors.dangerFill },
+  inverse: { backgroundColor: colors.inverse },
   disabled: { opacity: DISABLED_OPACITY },
   label: { flexShrink: 1 },
 }));

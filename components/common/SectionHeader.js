@@ -1,9 +1,8 @@
 import { StyleSheet, View } from "react-native";
 import { spacing } from "../../theme";
-import { Icon } from "./Icon";
 import { IconTile } from "./IconTile";
-import { PressableScale } from "./PressableScale";
 import { Text } from "./Text";
+import { TextLink } from "./TextLink";
 
 export function SectionHeader({ title, subtitle, icon, color, actionLabel, onAction, style }) {
   return (
@@ -19,19 +18,7 @@ export function SectionHeader({ title, subtitle, icon, color, actionLabel, onAct
           </Text>
         )}
       </View>
-      {Boolean(actionLabel) && (
-        <PressableScale
-          accessibilityLabel={actionLabel}
-          hitSlop={13}
-          onPress={onAction}
-          style={styles.action}
-        >
-          <Text variant="small" weight="semiBold" color="accent">
-            {actionLabel}
-          </Text>
-          <Icon name="chevron-forward" size={14} color="accent" />
-        </PressableScale>
-      )}
+      {Boolean(actionLabel) && <TextLink label={actionLabel} onPress={onAction} hasChevron />}
     </View>
   );
 }
@@ -39,5 +26,4 @@ export function SectionHeader({ title, subtitle, icon, color, actionLabel, onAct
 const styles = StyleSheet.create({
   header: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   titles: { flex: 1 },
-  action: { flexDirection: "row", alignItems: "center", gap: 2 },
 });

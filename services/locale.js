@@ -1,0 +1,13 @@
+import { getCalendars, getLocales } from "expo-localization";
+import { isCountryCode } from "../utils/countries";
+
+const FALLBACK_COUNTRY = "US";
+
+export function getDeviceCountry() {
+  const { regionCode } = getLocales()[0];
+  return isCountryCode(regionCode) ? regionCode : FALLBACK_COUNTRY;
+}
+
+export function getDeviceTimeZone() {
+  return getCalendars()[0].timeZone ?? "UTC";
+}
