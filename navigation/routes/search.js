@@ -1,2 +1,3 @@
-// Skeleton; owner: catalog
-export const searchRoutes = [];
+import { SearchScreen } from "../../screens/search/SearchScreen";
+
+export const searchRoutes = [{ name: "Search", component: SearchScreen, path: "search" }];
