@@ -1,2 +1,9 @@
-// Skeleton; owner: import
-export const importRoutes = [];
+import { ExportScreen } from "../../screens/import/ExportScreen";
+import { ImportJobScreen } from "../../screens/import/ImportJobScreen";
+import { ImportScreen } from "../../screens/import/ImportScreen";
+
+export const importRoutes = [
+  { name: "Import", component: ImportScreen, path: "import" },
+  { name: "ImportJob", component: ImportJobScreen, path: "import/:jobId" },
+  { name: "Export", component: ExportScreen, path: "export" },
+];

@@ -1,0 +1,123 @@
+import { deserialize, serialize } from "node:v8";
+import { gunzipSync, gzipSync } from "node:zlib";
+import { getImportChunkPath, getImportJobPath } from "@backrow/domain/imports";
+import { chunk, mapValues, range, sumBy, uniq } from "es-toolkit";
+import { chunkByBytes } from "../../common/chunkByBytes.js";
+import { MAX_BATCH_SIZE } from "../../common/documents.js";
+import { planImport } from "../planImport.js";
+import { buildSections } from "../sections.js";
+
+// Firestore allows 1 MiB a document and 10 MiB a batch.
+const BINARY_CHUNK_BYTE_COUNT = 500_000;
+const SECTION_CHUNK_BYTE_COUNT = 100_000;
+const CHUNKS_PER_BATCH = 16;
+const GZIP_OPTIONS = { level: 1 };
+
+/** The uploaded file is revision 0. Each save of the rows adds a revision. */
+const FILE_REVISION = 0;
+
+function splitBytes(bytes) {
+  return range(0, bytes.length, BINARY_CHUNK_BYTE_COUNT).map((start) =>
+    bytes.subarray(start, start + BINARY_CHUNK_BYTE_COUNT),
+  );
+}
+
+function splitGroups(groups) {
+  return chunkByBytes(groups, SECTION_CHUNK_BYTE_COUNT).map((page) => JSON.stringify(page));
+}
+
+function buildChunks(location, payloads) {
+  return payloads.map((payload, index) => ({
+    path: getImportChunkPath({ ...location, index }),
+    fields: { revision: location.revision, payload },
+  }));
+}
+
+async function readBytes(firestore, location, chunkCount) {
+  const snapshots = await firestore.getAll(
+    ...range(chunkCount).map((index) => firestore.doc(getImportChunkPath({ ...location, index }))),
+  );
+  return Buffer.concat(snapshots.map((snapshot) => snapshot.get("payload")));
+}
+
+export function addChunkWrites(firestore, batch, chunks) {
+  chunks.forEach(({ path, fields }) => batch.set(firestore.doc(path), fields));
+}
+
+export function buildFileChunks(jobId, bytes) {
+  return buildChunks({ jobId, revision: FILE_REVISION, name: "file" }, splitBytes(bytes));
+}
+
+export function readJobFile(firestore, job) {
+  const location = { jobId: job.id, revision: FILE_REVISION, name: "file" };
+  return readBytes(firestore, location, job.fileChunkCount);
+}
+
+export async function readJobRows(firestore, job) {
+  const location = { jobId: job.id, revision: job.revision, name: "rows" };
+  return deserialize(gunzipSync(await readBytes(firestore, location, job.rowChunkCount)));
+}
+
+/** Deletes the job's chunks of every revision that keptRevisions does not list. */
+export async function deleteChunks(firestore, lease, keptRevisions) {
+  const chunks = firestore.doc(getImportJobPath(lease.job.id)).collection("chunks");
+  const { docs } = await chunks.select("revision").get();
+  const staleChunks = docs.filter((snapshot) => !keptRevisions.includes(snapshot.get("revision")));
+  for (const snapshots of chunk(staleChunks, MAX_BATCH_SIZE - 1)) {
+    await lease.commit({}, (batch) => snapshots.forEach(({ ref }) => batch.delete(ref)));
+  }
+}
+
+/** Deletes the job and its chunks in one batch, so that neither outlives the other. */
+export async function deleteJob(firestore, lease) {
+  const jobReference = firestore.doc(getImportJobPath(lease.job.id));
+  const chunkReferences = await jobReference.collection("chunks").listDocuments();
+  await lease.commit({}, (batch) =>
+    [...chunkReferences, jobReference].forEach((reference) => batch.delete(reference)),
+  );
+}
+
+function countRows(rows, today) {
+  const { entries, reviews, wantToWatchTitles } = planImport(rows, { today });
+  return {
+    rows: rows.length,
+    matched: rows.filter((row) => row.title).length,
+    hasRatings: rows.some((row) => row.stars && !row.isEpisode && !row.skipReason),
+    destinations: uniq(rows.filter((row) => !row.skipReason).map((row) => row.destination)),
+    planned: {
+      entries: entries.length,
+      reviews: reviews.length,
+      wantToWatch: wantToWatchTitles.length,
+    },
+  };
+}
+
+/**
+ * Stores rows and their sections as a new revision. The job switches to it, together with fields,
+ * only when every chunk is written, so a reader never sees a partial revision.
+ */
+export async function saveJobRows(firestore, lease, rows, fields) {
+  const location = { jobId: lease.job.id, revision: lease.job.revision + 1 };
+  // Unlike JSON, V8's format stores a title once however many rows refer to it.
+  const rowPayloads = splitBytes(gzipSync(serialize(rows), GZIP_OPTIONS));
+  const sections = buildSections(rows);
+  const payloadsByName = { rows: rowPayloads, ...mapValues(sections, splitGroups) };
+  const chunks = Object.entries(payloadsByName).flatMap(([name, payloads]) =>
+    buildChunks({ ...location, name }, payloads),
+  );
+  for (const batchChunks of chunk(chunks, CHUNKS_PER_BATCH)) {
+    await lease.commit({}, (batch) => addChunkWrites(firestore, batch, batchChunks));
+  }
+
+  await lease.commit({
+    ...fields,
+    ...countRows(rows, lease.job.importDate),
+    revision: location.revision,
+    rowChunkCount: rowPayloads.length,
+    sections: mapValues(sections, (groups, name) => ({
+      rowCount: sumBy(groups, (group) => group.rowCount),
+      chunkCount: payloadsByName[name].length,
+    })),
+  });
+  await deleteChunks(firestore, lease, [FILE_REVISION, location.revision]);
+}
