@@ -26,11 +26,6 @@ function getTriggerOptions(document) {
   return { document, retry: true };
 }
 
-/** Returns a written document's fields, or its last fields when the write deleted it. */
-function getChangedFields({ before, after }) {
-  return after.data() ?? before.data();
-}
-
 function createTriggers(context) {
   return {
     onActivityWritten: onDocumentWritten(
@@ -48,17 +43,19 @@ function createTriggers(context) {
       getTriggerOptions("activity/{activityId}/comments/{commentId}"),
       ({ params }) => syncComment(context, params),
     ),
-    onFollowWritten: onDocumentWritten(getTriggerOptions("follows/{followId}"), ({ data }) => {
-      const follow = getChangedFields(data);
-      return data.after.exists ? applyFollow(context, follow) : applyUnfollow(context, follow);
-    }),
+    onFollowWritten: onDocumentWritten(
+      getTriggerOptions("follows/{followId}"),
+      ({ data, params }) => {
+        const [followerId, followeeId] = params.followId.split("_");
+        const applyChange = data.after.exists ? applyFollow : applyUnfollow;
+        return applyChange(context, { followerId, followeeId });
+      },
+    ),
     onBlockCreated: onDocumentCreated(getTriggerOptions("blocks/{blockId}"), ({ data }) =>
       applyBlock(context, data.data()),
     ),
-    onInviteWritten: onDocumentWritten(
-      getTriggerOptions("invites/{inviteId}"),
-      ({ data, params: { inviteId } }) =>
-        syncInviteNotification(context, { inviteId, toId: getChangedFields(data).toId }),
+    onInviteWritten: onDocumentWritten(getTriggerOptions("invites/{inviteId}"), ({ params }) =>
+      syncInviteNotification(context, params),
     ),
     onProfileUpdated: onDocumentUpdated(getTriggerOptions("profiles/{userId}"), ({ params }) =>
       refreshUserSummaries(context, params),

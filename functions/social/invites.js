@@ -94,7 +94,7 @@ function notifyInvitee(context, invite) {
 }
 
 /** Makes the recipient's notification, which shares the invite's id, match the invite's state. */
-export async function syncInviteNotification(context, { inviteId, toId }) {
+export async function syncInviteNotification(context, { inviteId }) {
   const { firestore } = context;
   const invitePath = `invites/${inviteId}`;
   const invite = await readDocument(firestore, invitePath);
@@ -102,6 +102,7 @@ export async function syncInviteNotification(context, { inviteId, toId }) {
     await notifyInvitee(context, invite);
     return;
   }
+  const toId = inviteId.split("_").at(-1);
   await firestore.runTransaction(async (transaction) => {
     const [currentInvite, notification] = await transaction.getAll(
       firestore.doc(invitePath),

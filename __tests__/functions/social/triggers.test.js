@@ -1,0 +1,64 @@
+import { waitUntil } from "../../support";
+import { createSocialFixtures } from "../../support/social.js";
+
+const {
+  addBlock,
+  addComment,
+  addEvent,
+  addFollow,
+  createAccounts,
+  deleteDocument,
+  readFeed,
+  readInbox,
+  updateDocument,
+} = createSocialFixtures();
+
+let actor, follower, event;
+
+beforeEach(async () => {
+  [actor, follower] = await createAccounts(2);
+  await addFollow(follower, actor);
+  event = await addEvent(actor);
+  await waitUntil(readFeedCopy);
+});
+
+async function readFeedCopy() {
+  return (await readFeed(follower))[0];
+}
+
+async function hasCommentNotification() {
+  return (await readInbox(actor)).some(({ type }) => type === "comment");
+}
+
+test("deleting an event removes its feed copy", async () => {
+  await deleteDocument(event.path);
+
+  await waitUntil(async () => !(await readFeedCopy()));
+});
+
+test("deleting an event removes the notifications of its comments", async () => {
+  await addComment(event, follower);
+  await waitUntil(hasCommentNotification);
+
+  await deleteDocument(event.path);
+
+  await waitUntil(async () => !(await hasCommentNotification()));
+});
+
+test("a comment updates the count in the feed copy", async () => {
+  await addComment(event, follower);
+
+  await waitUntil(async () => (await readFeedCopy()).commentCount === 1);
+});
+
+test("a profile edit reaches the feed copy", async () => {
+  await updateDocument(`profiles/${actor.uid}`, { displayName: "Ripley" });
+
+  await waitUntil(async () => (await readFeedCopy()).actor.displayName === "Ripley");
+});
+
+test("blocking a follower empties their feed", async () => {
+  await addBlock(actor, follower);
+
+  await waitUntil(async () => !(await readFeedCopy()));
+});
