@@ -7,7 +7,13 @@ import { TitleSearch } from "./TitleSearch";
  * Stays open after `onSelect(title)`, so that several titles can be picked. A press on one of
  * selectedTitleIds calls the optional `onDeselect(title)`. Remaining props go to Sheet.
  */
-export function TitlePickerSheet({ onSelect, onDeselect, selectedTitleIds = [], ...sheetProps }) {
+export function TitlePickerSheet({
+  onSelect,
+  onDeselect,
+  selectedTitleIds = [],
+  initialQuery,
+  ...sheetProps
+}) {
   const { t } = useTranslation("search");
 
   function handlePressTitle(title) {
@@ -27,7 +33,11 @@ export function TitlePickerSheet({ onSelect, onDeselect, selectedTitleIds = [], 
       hasGutter={false}
       {...sheetProps}
     >
-      <TitleSearch selectedTitleIds={selectedTitleIds} onPressTitle={handlePressTitle} />
+      <TitleSearch
+        initialQuery={initialQuery}
+        selectedTitleIds={selectedTitleIds}
+        onPressTitle={handlePressTitle}
+      />
     </Sheet>
   );
 }

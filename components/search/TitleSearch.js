@@ -10,9 +10,14 @@ import { SearchResults } from "./SearchResults";
 import { SearchSuggestions } from "./SearchSuggestions";
 
 /** The body of the Search screen and the picker. With selectedTitleIds, titles show a mark. */
-export function TitleSearch({ onPressTitle, selectedTitleIds, autoFocus = false }) {
+export function TitleSearch({
+  onPressTitle,
+  selectedTitleIds,
+  initialQuery = "",
+  autoFocus = false,
+}) {
   const { t } = useTranslation("search");
-  const [text, setText] = useState("");
+  const [text, setText] = useState(initialQuery.slice(0, MAX_QUERY_LENGTH));
   const [addRecentSearch] = useAddRecentSearchMutation();
   const query = text.trim();
 

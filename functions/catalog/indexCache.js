@@ -1,16 +1,11 @@
 import { isEqual } from "es-toolkit";
 import { readManifest, readShardTitles } from "./indexShards.js";
-import { INDEX_FIELDS, getIndexTitle, sortByPopularity } from "./indexTitles.js";
+import { INDEX_FIELDS, createIndex, getIndexTitle } from "./indexTitles.js";
 
 export const INDEX_REFRESH_INTERVAL_MS = 60_000;
 
 /** cachedAt is assigned before its write commits, so consecutive refreshes overlap by this much. */
 const COMMIT_MARGIN_MS = 10_000;
-
-function createIndex(titles) {
-  const titlesById = new Map(titles.map((title) => [title.id, title]));
-  return { titles: sortByPopularity(titlesById.values()), titlesById };
-}
 
 /** Returns index itself when it already holds titles, so that derived structures stay valid. */
 function mergeTitles(index, titles) {

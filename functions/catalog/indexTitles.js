@@ -24,3 +24,9 @@ export function getIndexTitle(title) {
 export function sortByPopularity(titles) {
   return [...titles].sort((first, second) => second.popularity - first.popularity);
 }
+
+/** Of several titles with one id, the last is kept. */
+export function createIndex(titles) {
+  const titlesById = new Map(titles.map((title) => [title.id, title]));
+  return { titles: sortByPopularity(titlesById.values()), titlesById };
+}
