@@ -3,6 +3,7 @@ import { randomUUID } from "expo-crypto";
 import { openDatabaseAsync } from "expo-sqlite";
 import { createConnectivity } from "./connectivity";
 import { createDatabase } from "./database/createDatabase";
+import { deviceFiles } from "./files";
 
 /**
  * Returns everything through which the app performs I/O. The entry point supplies firebase,
@@ -14,6 +15,7 @@ export function createServices(entryServices) {
     connectivity: createConnectivity(),
     preferences: AsyncStorage,
     createId: randomUUID,
+    files: deviceFiles,
     ...entryServices,
   };
 }

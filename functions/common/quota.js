@@ -2,6 +2,7 @@ import { AppError } from "@backrow/domain/errors";
 import { getLimits } from "@backrow/domain/limits";
 import { QUOTA_PERIODS, createPeriod } from "@backrow/domain/quotaPeriods";
 import { TZDate, tz } from "@date-fns/tz";
+import { addDays } from "date-fns/addDays";
 import { parseISO } from "date-fns/parseISO";
 import { sortBy } from "es-toolkit";
 
