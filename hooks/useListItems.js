@@ -8,14 +8,11 @@ function selectItems({ data, isLoading }) {
   return { items: data ?? NO_ITEMS, isLoading };
 }
 
-/** Pages through one of the user's lists. Each row has `titleId` and `title`. */
-export function useListItems(
-  listId,
-  { search = "", sort = "position", pageSize = DEFAULT_PAGE_SIZE } = {},
-) {
+/** Pages through one of the user's lists. filter holds the search, titleIds and sort of readListItems. */
+export function useListItems(listId, { pageSize = DEFAULT_PAGE_SIZE, ...filter } = {}) {
   const [limit, setLimit] = useState(pageSize);
   const { items, isLoading } = useGetListItemsQuery(
-    { listId, search, sort, limit },
+    { listId, ...filter, limit },
     { selectFromResult: selectItems },
   );
   const hasMore = items.length === limit;

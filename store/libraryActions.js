@@ -1,5 +1,5 @@
 import { getListId } from "@backrow/domain/paths";
-import { lightFormat } from "date-fns/lightFormat";
+import { getCalendarDate } from "@backrow/domain/watchEntries";
 import { selectUserId } from "./accountSlice";
 import { queueMutation } from "./outboxSlice";
 
@@ -13,7 +13,7 @@ export function swipeTitle({ title, action }) {
     type: "swipe",
     title,
     action,
-    localDate: lightFormat(Date.now(), "yyyy-MM-dd"),
+    localDate: getCalendarDate(Date.now()),
   });
 }
 

@@ -10,6 +10,7 @@ const ORDER_BY_SORT = {
   year: "data ->> '$.title.year' DESC, search_name",
   rating: "data ->> '$.title.rating' DESC, search_name",
   runtime: "data ->> '$.title.runtimeMinutes' NULLS LAST, search_name",
+  random: "random()",
 };
 
 /** The Watched list shows each title once, by its latest entry. */
@@ -19,25 +20,38 @@ const LATEST_ENTRIES = `
   )`;
 
 /**
- * Returns the first `limit` rows of a list whose title contains `search`. sort is "position" or a
- * key of ORDER_BY_SORT. A row is a list item or, for the Watched list, a watch entry.
+ * Returns the first `limit` rows of a list whose title contains `search` and, unless titleIds is
+ * null, is one of titleIds. sort is "position" or a key of ORDER_BY_SORT. A row is a list item or,
+ * for the Watched list, a watch entry.
  */
-export function readListItems(database, { userId, listId, search = "", sort = "position", limit }) {
-  const parameters = [getSearchName(search.trim()), limit];
+export function readListItems(database, options) {
+  const { userId, listId, search = "", titleIds = null, sort = "position", limit } = options;
+  const filter = "instr(search_name, ?) AND (? OR title_id IN (SELECT value FROM json_each(?)))";
+  const parameters = [
+    getSearchName(search.trim()),
+    Number(titleIds === null),
+    JSON.stringify(titleIds),
+    limit,
+  ];
   if (listId === getListId(userId, "watched")) {
+    const order = ORDER_BY_SORT[sort] ?? "watched_at DESC, title_id DESC";
     return readDocuments(
       database,
-      `SELECT data FROM ${LATEST_ENTRIES} AND instr(search_name, ?)
-       ORDER BY ${ORDER_BY_SORT[sort] ?? "watched_at DESC, title_id DESC"} LIMIT ?`,
+      `SELECT data FROM ${LATEST_ENTRIES} AND ${filter} ORDER BY ${order} LIMIT ?`,
       parameters,
     );
   }
+  const order = ORDER_BY_SORT[sort] ?? "position, title_id";
   return readDocuments(
     database,
-    `SELECT data FROM items WHERE list_id = ? AND instr(search_name, ?)
-     ORDER BY ${ORDER_BY_SORT[sort] ?? "position, title_id"} LIMIT ?`,
+    `SELECT data FROM items WHERE list_id = ? AND ${filter} ORDER BY ${order} LIMIT ?`,
     [listId, ...parameters],
   );
+}
+
+/** Returns every entry of a title, those that the diary hides included. */
+export function readWatchEntries(database, titleId) {
+  return readDocuments(database, "SELECT data FROM watch_entries WHERE title_id = ?", [titleId]);
 }
 
 async function readWatchedSummary(database, userId) {

@@ -10,7 +10,7 @@ import { getVersionedDocument } from "./replication";
  * removes whatever it lacks. A later one removes only what the previous one held, because a
  * syncMutations response can store a new document before any snapshot contains it.
  */
-function mirrorQuery(database, { source, condition, parameters }, onError) {
+function mirrorQuery(database, { source, condition, parameters }, { onStored, onError }) {
   let previousPaths = null;
 
   async function storeSnapshot(connection, changedCollections, snapshot) {
@@ -46,7 +46,7 @@ function mirrorQuery(database, { source, condition, parameters }, onError) {
       .write((connection, changedCollections) =>
         storeSnapshot(connection, changedCollections, snapshot),
       )
-      .catch(onError);
+      .then(onStored, onError);
   }
 
   return subscribeToServerSnapshots(source, handleSnapshot, onError);
@@ -61,17 +61,17 @@ export function mirrorLists({ firebase, database }, userId, onError) {
   return mirrorQuery(
     database,
     { source, condition: "collection = ?", parameters: ["lists"] },
-    onError,
+    { onError },
   );
 }
 
 /** Copies the items of another user's collaborative list to SQLite. Returns a stop function. */
-export function mirrorListItems({ firebase, database }, listId, onError) {
+export function mirrorListItems({ firebase, database }, listId, callbacks) {
   const listPath = getListPath(listId);
   const source = collection(firebase.firestore, listPath, "items");
   return mirrorQuery(
     database,
     { source, condition: "path BETWEEN ? AND ?", parameters: getChildPathRange(listPath) },
-    onError,
+    callbacks,
   );
 }

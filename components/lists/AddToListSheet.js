@@ -1,0 +1,121 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useDisclosure } from "../../hooks/useDisclosure";
+import { useLibraryActions } from "../../hooks/useLibraryActions";
+import { useLists } from "../../hooks/useLists";
+import { useTitleStatus } from "../../hooks/useTitleStatus";
+import { playHaptic } from "../../services/haptics";
+import { spacing } from "../../theme";
+import { Button } from "../common/Button";
+import { OptionRow } from "../common/OptionRow";
+import { Sheet } from "../common/Sheet";
+import { showErrorToast, showToast } from "../common/toast";
+import { CreateListSheet } from "./CreateListSheet";
+import { LIST_KIND_STYLES, VISIBILITY_STYLES } from "./listStyles";
+
+function ListOptions({ title }) {
+  const { t } = useTranslation("lists");
+  const { lists } = useLists();
+  const { listIds } = useTitleStatus(title.id);
+  const { addListItem, removeListItem } = useLibraryActions();
+
+  function toggleList(listId) {
+    playHaptic("selection");
+    const edit = listIds.includes(listId)
+      ? removeListItem({ listId, titleId: title.id })
+      : addListItem({ listId, title });
+    edit.catch(showErrorToast);
+  }
+
+  function renderOption(list) {
+    const { icon, color } =
+      list.kind === "custom" ? VISIBILITY_STYLES[list.visibility] : LIST_KIND_STYLES[list.kind];
+    return (
+      <OptionRow
+        key={list.id}
+        role="checkbox"
+        icon={icon}
+        color={color}
+        label={list.name}
+        description={t(`visibility.${list.visibility}.label`)}
+        isSelected={listIds.includes(list.id)}
+        onPress={() => toggleList(list.id)}
+      />
+    );
+  }
+
+  return (
+    <View style={styles.options}>
+      {lists.filter(({ kind }) => kind !== "watched").map(renderOption)}
+    </View>
+  );
+}
+
+export function AddToListSheet({ title, isVisible, onClose }) {
+  const { t } = useTranslation("lists");
+  const { addListItem } = useLibraryActions();
+  const createSheet = useDisclosure();
+  // Kept here because the owner can clear `title` when this sheet closes.
+  const [newListRequest, setNewListRequest] = useState({ title: null, isPending: false });
+
+  function requestNewList() {
+    setNewListRequest({ title, isPending: true });
+    onClose();
+  }
+
+  function handleClosed() {
+    if (newListRequest.isPending) {
+      setNewListRequest({ ...newListRequest, isPending: false });
+      createSheet.open();
+    }
+  }
+
+  function addToNewList(listId) {
+    const message = t("addedToNewList", { name: newListRequest.title.name });
+    addListItem({ listId, title: newListRequest.title }).then(
+      () => showToast({ status: "success", message }),
+      showErrorToast,
+    );
+  }
+
+  return (
+    <>
+      <Sheet
+        isVisible={isVisible}
+        onClose={onClose}
+        onClosed={handleClosed}
+        icon="albums"
+        title={t("addToList")}
+        subtitle={title?.name}
+        footer={
+          <View style={styles.buttons}>
+            <Button
+              variant="secondary"
+              icon="add"
+              label={t("newList")}
+              onPress={requestNewList}
+              style={styles.button}
+            />
+            <Button label={t("common:done")} onPress={onClose} style={styles.button} />
+          </View>
+        }
+      >
+        {title && <ListOptions title={title} />}
+      </Sheet>
+      {newListRequest.title && (
+        <CreateListSheet
+          isVisible={createSheet.isVisible}
+          onClose={createSheet.close}
+          onCreated={addToNewList}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  options: { gap: spacing.sm },
+  buttons: { flexDirection: "row", gap: spacing.sm },
+  button: { flex: 1 },
+});

@@ -1,0 +1,145 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useDisclosure } from "../../hooks/useDisclosure";
+import { useListEditing } from "../../hooks/useListEditing";
+import { useMemberList } from "../../hooks/useMemberList";
+import { spacing } from "../../theme";
+import { Button } from "../common/Button";
+import { EmptyState } from "../common/EmptyState";
+import { Header } from "../common/Header";
+import { IconButton } from "../common/IconButton";
+import { OfflineBar } from "../common/OfflineBar";
+import { Screen } from "../common/Screen";
+import { VirtualList } from "../common/VirtualList";
+import { TitlePickerSheet } from "../search/TitlePickerSheet";
+import { ListHero } from "./ListHero";
+import { ListItemCell } from "./ListItemCell";
+import { ListItemMenu } from "./ListItemMenu";
+import { ListMenuButton } from "./ListMenuButton";
+import { MembersBar } from "./MembersBar";
+import { RandomPickButton } from "./RandomPickButton";
+import { ShareListButton } from "./ShareListButton";
+import { LIST_KIND_STYLES } from "./listStyles";
+
+/** A list that the user owns or shares: editable, and readable offline. */
+export function MemberListView({ list }) {
+  const { t } = useTranslation("lists");
+  const { items, authorsById, listFilter, listState, getShuffledTitles } = useMemberList(list);
+  const { addTitle, removeItem } = useListEditing(list);
+  const titlePicker = useDisclosure();
+  const itemMenu = useDisclosure();
+  const [menuItem, setMenuItem] = useState(null);
+  const [isGrid, setIsGrid] = useState(list.kind === "watched" || list.kind === "favorites");
+  const hasTitles = items.length > 0 || list.itemCount > 0 || listFilter.isFiltered;
+
+  function toggleTitle(title) {
+    const item = items.find(({ titleId }) => titleId === title.id);
+    return item ? removeItem(item) : addTitle(title);
+  }
+
+  function openItemMenu(item) {
+    setMenuItem(item);
+    itemMenu.open();
+  }
+
+  const actions = (
+    <>
+      <IconButton
+        icon={isGrid ? "list" : "grid-outline"}
+        label={t(isGrid ? "detail.showRows" : "detail.showGrid")}
+        onPress={() => setIsGrid(!isGrid)}
+      />
+      <ShareListButton list={list} />
+      <ListMenuButton list={list} />
+    </>
+  );
+
+  const listHeader = (
+    <View style={styles.listHeader}>
+      <ListHero list={list} />
+      {list.visibility === "collaborative" && <MembersBar list={list} />}
+      {hasTitles && (
+        <>
+          <View style={styles.buttons}>
+            <Button
+              icon="add"
+              label={t("detail.addTitles")}
+              onPress={titlePicker.open}
+              style={styles.button}
+            />
+            <RandomPickButton
+              getShuffledTitles={getShuffledTitles}
+              isDisabled={items.length === 0}
+              style={styles.button}
+            />
+          </View>
+          <ListToolbar list={list} listFilter={listFilter} />
+        </>
+      )}
+    </View>
+  );
+
+  const emptyState = listFilter.isFiltered ? (
+    <EmptyState
+      icon="search"
+      title={t("empty.filtered.title")}
+      message={t("empty.filtered.message")}
+      actionLabel={t("empty.filtered.action")}
+      onAction={listFilter.clearFilter}
+    />
+  ) : (
+    <EmptyState
+      icon={LIST_KIND_STYLES[list.kind].icon}
+      color={LIST_KIND_STYLES[list.kind].color}
+      title={t(`empty.${list.kind}.title`)}
+      message={t(`empty.${list.kind}.message`)}
+      actionLabel={t("detail.addTitles")}
+      onAction={titlePicker.open}
+    />
+  );
+
+  return (
+    <Screen header={<Header hasBackButton actions={actions} />} hasGutter={false}>
+      <OfflineBar message={t("detail.offline")} />
+      <VirtualList
+        // FlashList cannot change its column count in place.
+        key={String(isGrid)}
+        data={items}
+        numColumns={isGrid ? 3 : 1}
+        keyExtractor={(item) => item.titleId}
+        renderItem={({ item }) => (
+          <ListItemCell
+            item={item}
+            isTile={isGrid}
+            authorsById={authorsById}
+            onOpenMenu={openItemMenu}
+          />
+        )}
+        header={listHeader}
+        emptyState={emptyState}
+        {...listState}
+      />
+      <TitlePickerSheet
+        isVisible={titlePicker.isVisible}
+        onClose={titlePicker.close}
+        onSelect={toggleTitle}
+        selectedTitleIds={items.map((item) => item.titleId)}
+      />
+      {menuItem && (
+        <ListItemMenu
+          item={menuItem}
+          isVisible={itemMenu.isVisible}
+          onClose={itemMenu.close}
+          onRemove={removeItem}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  listHeader: { gap: spacing.md },
+  buttons: { flexDirection: "row", gap: spacing.sm },
+  button: { flex: 1 },
+});

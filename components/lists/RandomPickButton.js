@@ -1,0 +1,93 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import Animated, { FadeInDown } from "react-native-reanimated";
+import { useDisclosure } from "../../hooks/useDisclosure";
+import { playHaptic } from "../../services/haptics";
+import { durations, spacing } from "../../theme";
+import { formatTitleMeta } from "../../utils/format";
+import { Button } from "../common/Button";
+import { Poster } from "../common/Poster";
+import { Sheet } from "../common/Sheet";
+import { Text } from "../common/Text";
+
+/** Steps through a shuffled order, so "Pick again" repeats no title before it has shown the others. */
+export function RandomPickButton({ getShuffledTitles, isDisabled, style }) {
+  const { t } = useTranslation("lists");
+  const navigation = useNavigation();
+  const sheet = useDisclosure();
+  const [[title, ...nextTitles], setTitles] = useState([]);
+
+  async function openSheet() {
+    setTitles(await getShuffledTitles());
+    playHaptic("success");
+    sheet.open();
+  }
+
+  function pickAgain() {
+    playHaptic("selection");
+    setTitles([...nextTitles, title]);
+  }
+
+  function openTitle() {
+    sheet.close();
+    navigation.push("TitleDetail", { titleId: title.id });
+  }
+
+  return (
+    <>
+      <Button
+        variant="secondary"
+        icon="dice"
+        label={t("random.open")}
+        isDisabled={isDisabled}
+        onPress={openSheet}
+        style={style}
+      />
+      <Sheet
+        isVisible={sheet.isVisible}
+        onClose={sheet.close}
+        icon="dice"
+        title={t("random.title")}
+        footer={
+          <View style={styles.buttons}>
+            <Button
+              variant="secondary"
+              icon="shuffle"
+              label={t("random.again")}
+              isDisabled={nextTitles.length === 0}
+              onPress={pickAgain}
+              style={styles.button}
+            />
+            <Button label={t("detail.viewDetails")} onPress={openTitle} style={styles.button} />
+          </View>
+        }
+      >
+        {title && (
+          <Animated.View
+            key={title.id}
+            entering={FadeInDown.duration(durations.sheet)}
+            aria-live="polite"
+            style={styles.pick}
+          >
+            <Poster title={title} width={168} style={styles.poster} />
+            <Text accessibilityRole="header" variant="heading" align="center">
+              {title.name}
+            </Text>
+            <Text color="textSecondary" align="center">
+              {formatTitleMeta(title)}
+            </Text>
+          </Animated.View>
+        )}
+      </Sheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  pick: { alignItems: "center", gap: spacing.xs },
+  poster: { marginBottom: spacing.md },
+  buttons: { flexDirection: "row", gap: spacing.sm },
+  button: { flex: 1 },
+});

@@ -1,0 +1,63 @@
+import { callFunction } from "../services/callFunction";
+import { readListItems } from "../services/library/lists";
+import { mirrorListItems } from "../services/library/mirrors";
+import { fetchPublicListPage, subscribeToList } from "../services/lists";
+import { api } from "./api";
+import { createLiveQuery } from "./liveQuery";
+
+const SHUFFLED_TITLE_COUNT = 50;
+
+const listsApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    getPublicList: build.query(
+      createLiveQuery({
+        subscribe: ({ firebase }, listId, onData, onError) =>
+          subscribeToList(firebase, listId, onData, onError),
+      }),
+    ),
+    getPublicListPages: build.infiniteQuery({
+      infiniteQueryOptions: { initialPageParam: null, getNextPageParam: (page) => page.nextCursor },
+      query:
+        ({ queryArg: list, pageParam: cursor }) =>
+        ({ firebase }) =>
+          fetchPublicListPage(firebase, list, cursor),
+      keepUnusedDataFor: 0,
+    }),
+    // Holds true once the items are in SQLite, from which screens read them.
+    mirrorListItems: build.query(
+      createLiveQuery({
+        subscribe: (services, listId, onData, onError) =>
+          mirrorListItems(services, listId, { onStored: () => onData(true), onError }),
+      }),
+    ),
+    // The server reads the country and services from the account; the argument is the cache key.
+    getStreamableTitleIds: build.query({
+      query:
+        () =>
+        ({ firebase }) =>
+          callFunction(firebase, "getStreamableTitleIds"),
+    }),
+    shuffleList: build.mutation({
+      query:
+        (options) =>
+        async ({ database, userId }) => {
+          const rows = await readListItems(database, {
+            ...options,
+            userId,
+            sort: "random",
+            limit: SHUFFLED_TITLE_COUNT,
+          });
+          return rows.map((row) => row.title);
+        },
+      extraOptions: { worksOffline: true },
+    }),
+  }),
+});
+
+export const {
+  useGetPublicListPagesInfiniteQuery,
+  useGetPublicListQuery,
+  useGetStreamableTitleIdsQuery,
+  useMirrorListItemsQuery,
+  useShuffleListMutation,
+} = listsApi;
