@@ -1,2 +1,7 @@
-// Skeleton; owner: ai
-export const settingsRoutes = [];
+import { PaywallScreen } from "../../screens/pro/PaywallScreen";
+import { DeleteAccountScreen } from "../../screens/settings/DeleteAccountScreen";
+
+export const settingsRoutes = [
+  { name: "DeleteAccount", component: DeleteAccountScreen, path: "settings/delete-account" },
+  { name: "Paywall", component: PaywallScreen, path: "pro" },
+];

@@ -1,0 +1,32 @@
+import { playHaptic } from "../services/haptics";
+import { usePurchaseProMutation, useRestoreProMutation } from "../store/billingApi";
+
+function playResultHaptic({ error }) {
+  if (error?.code !== "purchase-cancelled") {
+    playHaptic(error ? "error" : "success");
+  }
+}
+
+/** Returns the purchase and restore actions, and the error of whichever ran last. */
+export function useProPurchase() {
+  const [startPurchase, purchase] = usePurchaseProMutation();
+  const [startRestore, restore] = useRestoreProMutation();
+
+  async function purchaseProduct(productId) {
+    restore.reset();
+    playResultHaptic(await startPurchase(productId));
+  }
+
+  async function restorePurchase() {
+    purchase.reset();
+    playResultHaptic(await startRestore());
+  }
+
+  return {
+    purchaseProduct,
+    restorePurchase,
+    isPurchasing: purchase.isLoading,
+    isRestoring: restore.isLoading,
+    error: purchase.error ?? restore.error,
+  };
+}

@@ -1,0 +1,28 @@
+import { createAsyncThunk, createSlice } from "@reduxjs/toolkit";
+import { runAccountDeletion } from "../services/accountDeletion";
+import { serializeError } from "../services/errors";
+
+/** Outlives the screen that starts it, which unmounts as soon as the user document is deleted. */
+export const deleteAccount = createAsyncThunk(
+  "deletion/deleteAccount",
+  ({ password }, { extra: services }) => runAccountDeletion(services, { password }),
+  { serializeError },
+);
+
+export const deletionSlice = createSlice({
+  name: "deletion",
+  initialState: { isRunning: false, error: null },
+  reducers: {
+    deletionErrorDismissed(state) {
+      state.error = null;
+    },
+  },
+  extraReducers: (builder) =>
+    builder
+      .addCase(deleteAccount.pending, () => ({ isRunning: true, error: null }))
+      .addCase(deleteAccount.fulfilled, () => ({ isRunning: false, error: null }))
+      .addCase(deleteAccount.rejected, (state, { error }) => ({ isRunning: false, error })),
+});
+
+export const { deletionErrorDismissed } = deletionSlice.actions;
+export const selectDeletion = deletionSlice.selectSlice;
