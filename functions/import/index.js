@@ -21,8 +21,8 @@ import { startImport } from "./jobs/startImport.js";
 
 export function createImportFunctions(context) {
   const options = {
-    memory: "1GiB",
-    // One 5 MB file can use most of an instance's memory.
+    memory: "2GiB",
+    // One 5 MB file of short rows can use half of that memory.
     concurrency: 1,
     timeoutSeconds: IMPORT_TIMEOUT_SECONDS,
     secrets: context.secrets.catalog,

@@ -29,7 +29,7 @@ function cleanName(value) {
   );
 }
 
-function readTitle(values, { format, dateOrder }) {
+function readTitle(values, { dateOrder }) {
   const { name, year: nameYear } = splitFinalYear(cleanName(values.name));
   // The year column can hold a release date in any spelling.
   const columnYear =

@@ -194,7 +194,7 @@ export const FORMATS = [
   },
   {
     id: "tvtime-records",
-    signature: ["moviename", "type", "createdat"],
+    signature: ["type", "createdat"],
     columns: { name: ["moviename", "seriesname"], year: ["releasedate"], date: ["createdat"] },
     isTimeUtc: true,
     rules: [

@@ -1,4 +1,4 @@
-import { clamp, median } from "es-toolkit";
+import { clamp } from "es-toolkit";
 
 export const RATING_SCALES = [5, 10, 100];
 
@@ -49,7 +49,8 @@ export function inferRatingScale(label, values) {
   const scores = values
     .map(parseScore)
     .filter((rating) => rating?.scale === null && findSmallestScale(rating.score))
-    .map((rating) => rating.score);
+    .map((rating) => rating.score)
+    .sort((first, second) => first - second);
   if (scores.length === 0) {
     return null;
   }
@@ -57,6 +58,8 @@ export function inferRatingScale(label, values) {
   if (RATING_SCALES.includes(labelScale)) {
     return { scale: labelScale, isCertain: true };
   }
-  const scale = RATING_SCALES.find((candidate) => scores.every((score) => score <= candidate));
-  return { scale, isCertain: scale === findSmallestScale(median(scores)) };
+  const [medianScale, scale, maxScale] = [0.5, 0.75, 1].map((rank) =>
+    findSmallestScale(scores[Math.round(rank * (scores.length - 1))]),
+  );
+  return { scale, isCertain: medianScale === maxScale };
 }

@@ -13,6 +13,8 @@ const FIELDS = [
   "profile",
 ];
 
+const TOTALS_LABEL_PATTERN = /^((grand )?totals?|sum|average):?$/i;
+
 /** A column named "Watched" or "Seen" holds either dates or yes-or-no flags. */
 function resolveHeaders({ headers, records }) {
   return headers.map((header, index) => {
@@ -23,13 +25,16 @@ function resolveHeaders({ headers, records }) {
   });
 }
 
-function findStructureFault(table, cells, nameIndex) {
+function findSkipReason(table, cells, nameIndex) {
   const name = cells[nameIndex] ?? "";
   if (cells.slice(table.headers.length).some(Boolean)) {
     return "extra-cells";
   }
   if (/[\r\n]/.test(name) && name.includes(table.delimiter)) {
     return "unclosed-quote";
+  }
+  if (TOTALS_LABEL_PATTERN.test(cells.find(Boolean))) {
+    return "totals";
   }
   const isHeader = table.labels.every((label, index) => label.trim() === (cells[index] ?? ""));
   return isHeader ? "repeated-header" : null;
@@ -60,7 +65,7 @@ export function readFields(table) {
     });
     const matchingRules = rules.filter(({ pattern, index }) => pattern.test(cells[index] ?? ""));
     const overrides = Object.assign({}, ...matchingRules.map((rule) => rule.fields));
-    const skipReason = findStructureFault(table, cells, indexesByField.name[0]);
+    const skipReason = findSkipReason(table, cells, indexesByField.name[0]);
     return { rowNumber, values, overrides: skipReason ? { skipReason } : overrides };
   });
 

@@ -1,9 +1,9 @@
 import { AppError } from "@backrow/domain/errors";
 import { MAX_IMPORT_ROW_COUNT } from "@backrow/domain/imports";
-import chardet from "chardet";
+import { detect } from "chardet";
 import { CsvError, parse } from "csv-parse/sync";
 import { deburr, maxBy } from "es-toolkit";
-import iconv from "iconv-lite";
+import { decode, encodingExists } from "iconv-lite";
 import { findFormat, getKnownHeaders } from "./formats.js";
 
 // Tab is first, so that a one-column file keeps the commas in its titles.
@@ -82,11 +82,11 @@ export function assertRowCount(rowCount) {
 
 /** Returns `{ format, labels, headers, delimiter, records }` for a CSV file, without blank rows. */
 export function readTable(bytes) {
-  const encoding = chardet.detect(bytes);
-  if (!iconv.encodingExists(encoding)) {
+  const encoding = detect(bytes);
+  if (!encodingExists(encoding)) {
     throw new AppError("import-not-csv", `Unsupported encoding ${encoding}`);
   }
-  const text = iconv.decode(bytes, encoding);
+  const text = decode(bytes, encoding);
   if (text.trim() === "") {
     throw new AppError("import-empty", "The file has no text");
   }
