@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useSelector } from "react-redux";
 import { SessionLoadingScreen } from "../screens/auth/SessionLoadingScreen";
 import { OnboardingScreen } from "../screens/onboarding/OnboardingScreen";
+import { FinishDeletionScreen } from "../screens/settings/FinishDeletionScreen";
 import { selectSessionStatus } from "../store/accountSlice";
 import { AuthStack } from "./AuthStack";
 import { SignedInStack } from "./SignedInStack";
@@ -35,6 +36,8 @@ export function RootNavigator() {
           <SignedInStack />
         </ThemedNavigationContainer>
       );
+    case "deleting":
+      return <FinishDeletionScreen />;
     default:
       return <SessionLoadingScreen />;
   }

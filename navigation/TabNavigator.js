@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { BottomClearanceContext } from "../hooks/useBottomClearance";
+import { useEntitlementSync } from "../hooks/useEntitlementSync";
 import { usePushMessages } from "../hooks/usePushMessages";
 import { useSyncNotices } from "../hooks/useSyncNotices";
 import { TAB_BAR_HEIGHT, spacing } from "../theme";
@@ -11,6 +12,7 @@ const Tabs = createBottomTabNavigator();
 
 /** Stays mounted for the whole session, so it also hosts the session-wide listeners. */
 export function TabNavigator() {
+  useEntitlementSync();
   usePushMessages();
   useSyncNotices();
   const bottomOffset = Math.max(useSafeAreaInsets().bottom + spacing.xs, spacing.md);

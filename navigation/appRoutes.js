@@ -3,6 +3,7 @@ import { DiscoverScreen } from "../screens/discover/DiscoverScreen";
 import { FeedScreen } from "../screens/feed/FeedScreen";
 import { ListsScreen } from "../screens/lists/ListsScreen";
 import { ProfileScreen } from "../screens/profile/ProfileScreen";
+import { aiRoutes } from "./routes/ai";
 import { importRoutes } from "./routes/import";
 import { listsRoutes } from "./routes/lists";
 import { pollsRoutes } from "./routes/polls";
@@ -26,6 +27,7 @@ export const TAB_ROUTES = [
 ];
 
 export const STACK_ROUTES = [
+  ...aiRoutes,
   ...importRoutes,
   ...listsRoutes,
   ...pollsRoutes,

@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { useListAllowance } from "../../hooks/useListAllowance";
 import { useQuota } from "../../hooks/useQuota";
 import { formatResetTime } from "../../utils/formatResetTime";
 import { UsageMeter } from "./UsageMeter";
@@ -16,11 +17,25 @@ function QuotaUsage({ quotaName }) {
   );
 }
 
+function ListUsage() {
+  const { t } = useTranslation("pro");
+  const { ownedCount, limit } = useListAllowance();
+  return (
+    <UsageMeter
+      count={ownedCount}
+      limit={limit}
+      label={t("usage", { usedCount: ownedCount, limit })}
+      caption={t("ownedListsOnly")}
+    />
+  );
+}
+
 export function LimitUsage({ limitName }) {
   switch (limitName) {
     case "platformFilter":
-    case "customLists":
       return null;
+    case "customLists":
+      return <ListUsage />;
     default:
       return <QuotaUsage quotaName={limitName} />;
   }
