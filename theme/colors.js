@@ -37,6 +37,7 @@ export const THEMES = {
       skeleton: "#2A3B5A",
     },
     textColors: {
+      textSecondary: "#97B8D6",
       accent: "#8AB6FF",
       danger: "#FCA0A0",
       warning: "#FDAE6B",

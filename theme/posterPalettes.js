@@ -1,6 +1,6 @@
 import { mapValues, zipObject } from "es-toolkit";
 
-/** `light` is readable on `ink`, and `text` on both sky colors. */
+/** `light` is readable on `ink`, and `text` on `skyBottom`. */
 const ROLES = ["skyTop", "skyBottom", "accent", "light", "mid", "deep", "ink", "text"];
 
 const COLORS_BY_MOOD = {

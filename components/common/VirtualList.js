@@ -19,6 +19,7 @@ export function VirtualList({
   skeleton,
   emptyState,
   header,
+  footer,
   isLoadingMore = false,
   onRefresh,
   isRefreshing = false,
@@ -55,7 +56,7 @@ export function VirtualList({
         />
       );
     }
-    return null;
+    return footer;
   }
 
   return (
