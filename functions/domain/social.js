@@ -54,3 +54,7 @@ export function getCommentPath(activityId, commentId) {
 export function getNotificationPath(userId, notificationId) {
   return `users/${userId}/inbox/${notificationId}`;
 }
+
+export function getReviewActivityId(reviewId) {
+  return `reviewed_${reviewId}`;
+}
