@@ -1,14 +1,25 @@
 import { randomUUID } from "node:crypto";
-import { deleteApp, initializeApp } from "firebase/app";
-import { inMemoryPersistence, initializeAuth } from "firebase/auth";
-import { getFirestore, setLogLevel, terminate } from "firebase/firestore";
-import { getFunctions, httpsCallable } from "firebase/functions";
+import { deleteApp } from "firebase/app";
+import { inMemoryPersistence } from "firebase/auth";
+import { setLogLevel, terminate } from "firebase/firestore";
+import { httpsCallable } from "firebase/functions";
 import { connectEmulators } from "../../dev/emulators/connectEmulators.js";
 import { FIREBASE_CONFIG, getPorts } from "../../dev/emulators/project.js";
+import { createFirebase } from "../../services/firebase.js";
 import { addCleanup } from "./cleanup.js";
 
 // Firestore logs a warning for every denied write, which its caller already receives as an error.
 setLogLevel("error");
+
+export function openFirebase({
+  appName = randomUUID(),
+  persistence = inMemoryPersistence,
+  ports = getPorts(),
+} = {}) {
+  const firebase = createFirebase(FIREBASE_CONFIG, { appName, persistence });
+  connectEmulators(firebase, "127.0.0.1", ports);
+  return firebase;
+}
 
 export async function closeFirebase({ app, firestore }) {
   await terminate(firestore);
@@ -20,14 +31,7 @@ export async function closeFirebase({ app, firestore }) {
  * result, or rejects with an error whose `code` is the AppError's.
  */
 export function createTestClient() {
-  const app = initializeApp(FIREBASE_CONFIG, randomUUID());
-  const firebase = {
-    app,
-    auth: initializeAuth(app, { persistence: inMemoryPersistence }),
-    firestore: getFirestore(app),
-    functions: getFunctions(app),
-  };
-  connectEmulators(firebase, "127.0.0.1", getPorts());
+  const firebase = openFirebase();
   addCleanup(() => closeFirebase(firebase));
 
   async function call(name, input) {

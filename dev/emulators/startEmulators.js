@@ -1,14 +1,17 @@
 import { createWriteStream } from "node:fs";
-import { mkdir, mkdtemp, rm, symlink, writeFile } from "node:fs/promises";
-import os from "node:os";
+import { mkdir, rm, symlink, writeFile } from "node:fs/promises";
 import path from "node:path";
 import { createInterface } from "node:readline";
 import { stripVTControlCharacters } from "node:util";
 import { omit } from "es-toolkit";
-import { ROOT_DIRECTORY, STATE_DIRECTORY } from "../scripts/directories.js";
+import {
+  ROOT_DIRECTORY,
+  STATE_DIRECTORY,
+  createTemporaryDirectory,
+} from "../scripts/directories.js";
 import { assertExecutableExists, assertPortIsFree } from "../scripts/prerequisites.js";
 import { startProcess } from "../scripts/processes.js";
-import { CommandError, addExitHandler, failCommand } from "../scripts/runCommand.js";
+import { CommandError, failCommand } from "../scripts/runCommand.js";
 import { createEmulatorConfig } from "./createEmulatorConfig.js";
 import { PROJECT_ID, getPorts } from "./project.js";
 
@@ -37,13 +40,6 @@ async function createProjectDirectory(options) {
   await writeFile(path.join(directory, "firebase.json"), JSON.stringify(config, null, 2));
   const { rules } = config.firestore;
   await symlink(path.join(ROOT_DIRECTORY, rules), path.join(directory, rules));
-  return directory;
-}
-
-/** The CLI keeps one hub locator file per project in TMPDIR, so concurrent runs each need theirs. */
-async function createTemporaryDirectory() {
-  const directory = await mkdtemp(path.join(os.tmpdir(), "backrow-"));
-  addExitHandler(() => rm(directory, { recursive: true, force: true }));
   return directory;
 }
 
@@ -82,9 +78,18 @@ function watchOutput({ child, exitCodePromise }, logPath) {
   });
 }
 
+/** Points the Admin SDK of this process and of its children at the emulators. */
+export function setEmulatorEnvironment() {
+  const ports = getPorts();
+  Object.assign(process.env, {
+    GCLOUD_PROJECT: PROJECT_ID,
+    FIRESTORE_EMULATOR_HOST: `127.0.0.1:${ports.firestore}`,
+    FIREBASE_AUTH_EMULATOR_HOST: `127.0.0.1:${ports.auth}`,
+  });
+}
+
 /**
- * Starts the Auth, Firestore and Functions emulators, points this process's Admin SDK at them, and
- * stops them when the command exits.
+ * Starts the Auth, Firestore and Functions emulators, and stops them when the command exits.
  *
  * isSerial runs all functions in one process, one call at a time, where the default is a process
  * per function and concurrent call. It opens a Node inspector, so it requires the loopback host.
@@ -101,6 +106,7 @@ export async function startEmulators({
   }
   const ports = getPorts();
   await assertPrerequisites(ports);
+  console.error("Starting the Firebase emulators…");
   const directory = await createProjectDirectory({ host, ports, functionsSource });
 
   const args = ["emulators:start", "--only", "auth,firestore,functions", "--project", PROJECT_ID];
@@ -109,6 +115,7 @@ export async function startEmulators({
     FUNCTIONS_DISCOVERY_TIMEOUT: "120",
     FUNCTIONS_EMULATOR_PARALLEL: "6",
     ...process.env,
+    // The CLI keeps one hub locator file per project here, so concurrent runs must not share it.
     TMPDIR: await createTemporaryDirectory(),
   };
   if (isSerial) {
@@ -124,10 +131,5 @@ export async function startEmulators({
   // detached keeps Ctrl-C from reaching the CLI directly: a second SIGINT would skip its export.
   const options = { cwd: directory, env, detached: true, stdio: ["ignore", "pipe", "pipe"] };
   await watchOutput(startProcess("firebase", args, options), path.join(directory, "output.log"));
-
-  Object.assign(process.env, {
-    GCLOUD_PROJECT: PROJECT_ID,
-    FIRESTORE_EMULATOR_HOST: `127.0.0.1:${ports.firestore}`,
-    FIREBASE_AUTH_EMULATOR_HOST: `127.0.0.1:${ports.auth}`,
-  });
+  setEmulatorEnvironment();
 }

@@ -6,7 +6,7 @@ import { CommandError, runCommand } from "./runCommand.js";
 
 const JEST = "jest/bin/jest";
 /** Every helper that reaches an emulator imports this module. */
-const EMULATOR_CLIENT_PATH = "__tests__/support/admin.js";
+const EMULATOR_CLIENT_PATH = "dev/emulators/project.js";
 
 async function listTestFiles(args) {
   const { child } = startPackageScript(JEST, ["--listTests", "--json", ...args], {

@@ -40,3 +40,10 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
     measureItemLayout: () => ({ ...screenLayout, height: 80 }),
   };
 });
+
+// expo-linking reads the URL scheme from the app's configuration.
+jest.mock("expo-constants", () => {
+  const constants = jest.requireActual("expo-constants");
+  const expoConfig = require("../../../app.json").expo;
+  return { ...constants, __esModule: true, default: { executionEnvironment: "bare", expoConfig } };
+});

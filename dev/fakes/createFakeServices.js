@@ -1,0 +1,12 @@
+import { createFakeBillingService } from "./billing.js";
+import { createFakePushService } from "./push.js";
+import { createFakeSignInProviders } from "./signInProviders.js";
+
+/** Returns a stand-in for each of the app's vendor services. */
+export function createFakeServices() {
+  return {
+    signInProviders: createFakeSignInProviders(),
+    billing: createFakeBillingService(),
+    push: createFakePushService(),
+  };
+}

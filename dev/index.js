@@ -1,0 +1,13 @@
+import "@expo/metro-runtime";
+import { registerRootComponent } from "expo";
+import { App } from "../App";
+import { createServices } from "../services/createServices";
+import { createDevFirebase } from "./createDevFirebase";
+import { createFakeServices } from "./fakes/createFakeServices";
+
+const services = createServices({ firebase: createDevFirebase(), ...createFakeServices() });
+
+// Lets a debugger console or a screenshot scene script the stand-ins.
+globalThis.devServices = services;
+
+registerRootComponent(() => <App services={services} />);
