@@ -1,11 +1,17 @@
 import "@expo/metro-runtime";
 import { registerRootComponent } from "expo";
+import { Platform } from "react-native";
 import { App } from "../App";
 import { createServices } from "../services/createServices";
 import { createDevFirebase } from "./createDevFirebase";
+import { browserFiles } from "./fakes/browserFiles";
 import { createFakeServices } from "./fakes/createFakeServices";
 
-const services = createServices({ firebase: createDevFirebase(), ...createFakeServices() });
+const services = createServices({
+  firebase: createDevFirebase(),
+  ...createFakeServices(),
+  ...Platform.select({ web: { files: browserFiles } }),
+});
 
 // Lets a debugger console or a screenshot scene script the stand-ins.
 globalThis.devServices = services;
