@@ -1,4 +1,4 @@
-import { compact, uniq } from "es-toolkit";
+import { compact } from "es-toolkit";
 import { useMirrorListItemsQuery, useShuffleListMutation } from "../store/listsApi";
 import { useAccount } from "./useAccount";
 import { useListFilter } from "./useListFilter";
@@ -17,9 +17,9 @@ export function useMemberList(list) {
   const { items, isLoading, loadMore } = useListItems(list.id, listFilter.filter);
   const [shuffleList] = useShuffleListMutation();
 
-  const authorIds = compact(uniq(items.map((item) => item.addedBy)));
+  const authorIds = compact(items.map((item) => item.addedBy));
   const isShared = list.visibility === "collaborative" || authorIds.some((id) => id !== userId);
-  const { profilesById } = useProfiles(isShared ? uniq([...list.memberIds, ...authorIds]) : []);
+  const { profilesById } = useProfiles(authorIds);
   const mirrorError =
     items.length === 0 && list.itemCount > 0 && !listFilter.isFiltered ? mirror.error : undefined;
 

@@ -25,7 +25,9 @@ export const accountSlice = createSlice({
         const precedesResponse =
           document?.appliedSequences &&
           getAppliedSequence(document, state.clientId) < state.acknowledgedSequence;
-        if (!precedesResponse) {
+        // A deleted profile is kept, so the status stays "deleting" until the Auth user is gone too.
+        const isProfileDeletion = name === "profile" && !document && state.documents.profile;
+        if (!precedesResponse && !isProfileDeletion) {
           state.documents[name] = document;
         }
       }

@@ -6,10 +6,11 @@ import { api } from "./api";
 import { clockSlice } from "./clockSlice";
 import { connectivitySlice } from "./connectivitySlice";
 import { deckSlice } from "./deckSlice";
+import { deletionSlice } from "./deletionSlice";
 import { outboxSlice } from "./outboxSlice";
 import { preferencesSlice } from "./preferencesSlice";
 
-const USER_SLICES = [accountSlice, deckSlice, outboxSlice];
+const USER_SLICES = [accountSlice, deckSlice, deletionSlice, outboxSlice];
 const USER_SLICE_NAMES = USER_SLICES.map((slice) => slice.name);
 
 const combinedReducer = combineSlices(

@@ -5,6 +5,7 @@ import { readOutbox } from "../services/library/outbox";
 import { accountLoadFailed } from "./accountSlice";
 import { sessionEnded, sessionStarted } from "./actions";
 import { api } from "./api";
+import { unregisterPushToken } from "./push";
 import { startSync } from "./startSync";
 
 async function loadLocalSession({ database, createId }, userId) {
@@ -59,6 +60,7 @@ export function startSessions() {
  */
 export function signOutUser() {
   return async (dispatch, getState, { firebase, database }) => {
+    await dispatch(unregisterPushToken());
     await endAuthSession(firebase);
     await clearLocalData(database);
   };

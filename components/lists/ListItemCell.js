@@ -13,18 +13,17 @@ import { TitleRow } from "../common/TitleRow";
 
 function AddedBy({ authorId, author }) {
   const { t } = useTranslation("lists");
-  const { userId, profile } = useAccount();
-  const isOwn = authorId === userId;
+  const { userId } = useAccount();
 
   function getLabel() {
-    if (isOwn) return t("detail.addedByYou");
+    if (authorId === userId) return t("detail.addedByYou");
     if (authorId === null) return t("detail.addedByFormerMember");
     return author ? t("detail.addedBy", { name: author.displayName }) : t("detail.addedByMember");
   }
 
   return (
     <View style={styles.addedBy}>
-      <Avatar user={isOwn ? profile : author} size={20} />
+      <Avatar user={author} size={20} />
       <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.label}>
         {getLabel()}
       </Text>

@@ -33,11 +33,6 @@ export function MemberListView({ list }) {
   const [isGrid, setIsGrid] = useState(list.kind === "watched" || list.kind === "favorites");
   const hasTitles = items.length > 0 || list.itemCount > 0 || listFilter.isFiltered;
 
-  function toggleTitle(title) {
-    const item = items.find(({ titleId }) => titleId === title.id);
-    return item ? removeItem(item) : addTitle(title);
-  }
-
   function openItemMenu(item) {
     setMenuItem(item);
     itemMenu.open();
@@ -123,7 +118,8 @@ export function MemberListView({ list }) {
       <TitlePickerSheet
         isVisible={titlePicker.isVisible}
         onClose={titlePicker.close}
-        onSelect={toggleTitle}
+        onSelect={addTitle}
+        onDeselect={(title) => removeItem(items.find(({ titleId }) => titleId === title.id))}
         selectedTitleIds={items.map((item) => item.titleId)}
       />
       {menuItem && (

@@ -3,7 +3,7 @@ import { shuffle, uniqBy } from "es-toolkit";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useDisclosure } from "../../hooks/useDisclosure";
-import { useProfiles } from "../../hooks/useProfiles";
+import { useProfile } from "../../hooks/useProfiles";
 import { useGetPublicListPagesInfiniteQuery } from "../../store/listsApi";
 import { spacing } from "../../theme";
 import { Chip } from "../common/Chip";
@@ -24,7 +24,7 @@ export function PublicListView({ list }) {
   const navigation = useNavigation();
   const reportSheet = useDisclosure();
   const { id: listId, kind, ownerId } = list;
-  const owner = useProfiles([ownerId]).profilesById[ownerId];
+  const { profile: owner } = useProfile(ownerId);
   const pages = useGetPublicListPagesInfiniteQuery({ listId, kind, ownerId });
   const rows = pages.data?.pages.flatMap((page) => page.rows) ?? [];
   const titles = uniqBy(rows, (row) => row.titleId).map((row) => row.title);

@@ -1,2 +1,7 @@
-// Skeleton; owner: lead
-export const listsRoutes = [];
+import { ListDetailScreen } from "../../screens/lists/ListDetailScreen";
+import { ReorderListScreen } from "../../screens/lists/ReorderListScreen";
+
+export const listsRoutes = [
+  { name: "ListDetail", component: ListDetailScreen, path: "lists/:listId" },
+  { name: "ReorderList", component: ReorderListScreen },
+];
