@@ -3,7 +3,7 @@ import { getWords, parseMood } from "./parseMood.js";
 
 function matchTitle(title, mood, genreWeights) {
   const getWeight = (genre) => genreWeights[genre] ?? 0;
-  const text = [title.name, title.plot, ...title.directors, ...title.cast].join(" ");
+  const text = [title.name, title.plot, ...title.directors, ...(title.cast ?? [])].join(" ");
   const genres = intersection(title.genres, mood.genres);
   const keywords = intersection(mood.keywords, getWords(text));
   const tasteGenre = maxBy(
@@ -12,7 +12,7 @@ function matchTitle(title, mood, genreWeights) {
   );
   const score =
     4 * Math.min(genres.length, 2) +
-    4 * keywords.length +
+    5 * keywords.length +
     0.1 * getWeight(tasteGenre) +
     0.6 * (title.rating ?? 0) +
     0.3 * Math.log1p(title.popularity);
@@ -29,7 +29,7 @@ function describeMatch({ genres, keywords, tasteGenre }) {
 }
 
 function buildReason(match) {
-  const [leadActor] = match.title.cast;
+  const leadActor = match.title.cast?.[0];
   return `${describeMatch(match)}${leadActor ? `, with ${leadActor} in the lead` : ""}.`;
 }
 

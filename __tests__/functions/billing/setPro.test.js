@@ -1,0 +1,50 @@
+import { execFile } from "node:child_process";
+import { promisify } from "node:util";
+import { millisecondsInDay } from "date-fns/constants";
+import { PROJECT_ID } from "../../../dev/emulators/project";
+import { readAdminDocument } from "../../support";
+import { createServerUser } from "../../support/library";
+
+/** The inherited FIRESTORE_EMULATOR_HOST directs the command to the emulator. */
+function runSetPro(...args) {
+  return promisify(execFile)(process.execPath, ["functions/scripts/setPro.js", ...args], {
+    env: { ...process.env, GOOGLE_CLOUD_PROJECT: PROJECT_ID },
+  });
+}
+
+test("grant without --days gives Pro with no expiry", async () => {
+  const { uid, username } = await createServerUser();
+
+  await runSetPro("grant", username);
+
+  expect(await readAdminDocument(`users/${uid}`)).toMatchObject({
+    isPro: true,
+    proExpiresAt: null,
+  });
+});
+
+test("grant with --days sets the expiry", async () => {
+  const { uid, username } = await createServerUser();
+
+  await runSetPro("grant", username, "--days", "30");
+
+  const { proExpiresAt } = await readAdminDocument(`users/${uid}`);
+  expect(Math.round((proExpiresAt - Date.now()) / millisecondsInDay)).toBe(30);
+});
+
+test("revoke ends Pro", async () => {
+  const { uid, username } = await createServerUser({ isPro: true });
+
+  await runSetPro("revoke", username);
+
+  expect(await readAdminDocument(`users/${uid}`)).toMatchObject({
+    isPro: false,
+    proExpiresAt: null,
+  });
+});
+
+test("names a username that does not exist", async () => {
+  await expect(runSetPro("grant", "nobody_here")).rejects.toThrow(
+    "usernames/nobody_here does not exist",
+  );
+});
