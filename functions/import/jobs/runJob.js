@@ -50,7 +50,8 @@ async function readCorrectedRows({ firestore, catalog }, lease) {
 
 async function importRows(context, lease) {
   const { firestore, getNow } = context;
-  await addToLibrary(firestore, lease, await readCorrectedRows(context, lease));
+  const newRows = (await readCorrectedRows(context, lease)).filter((row) => !row.isImported);
+  await addToLibrary(firestore, lease, newRows);
   // The file can hold more than history, such as an email address, so it is not kept.
   await deleteChunks(firestore, lease, [lease.job.revision]);
   return { state: "done", dueAt: lease.job.sections.waiting.rowCount > 0 ? getNow() : null };
@@ -59,7 +60,11 @@ async function importRows(context, lease) {
 async function importWaitingRows(context, lease) {
   const { firestore, getNow } = context;
   const { job } = lease;
-  const storedRows = await readJobRows(firestore, job);
+  // Importing a row twice would restore an entry that the user has since edited or deleted.
+  const storedRows = (await readJobRows(firestore, job)).map((row) => ({
+    ...row,
+    isImported: row.title !== null,
+  }));
   const rows = await matchWaitingRows(storedRows, createResolver(context, job));
   const waitingRowCount = rows.filter((row) => row.status === "waiting").length;
   if (waitingRowCount === job.sections.waiting.rowCount) {

@@ -8,7 +8,8 @@
  * - type, destination: the values for a row that no rule changes.
  * - ratingScale: the highest rating. Without it, the scale is inferred from the file.
  * - isTimeUtc: a time without a zone is UTC. Otherwise it is the user's local time.
- * - hasAmbiguousDestination: history and watchlist files share this header.
+ * - hasAmbiguousDestination: history and watchlist files share this header, so the user can switch
+ *   between them, unless the file's name matches historyFileName.
  * - reportsIgnoredColumns: the user may have named the columns, so the preview lists unread ones.
  * - refusalCode: the file is recognized, but holds nothing to import.
  */
@@ -265,6 +266,8 @@ export const FORMATS = [
       (header) => header !== "title" && header !== "date",
     ),
     columns: { name: ["title"], date: ["date"] },
+    hasAmbiguousDestination: true,
+    historyFileName: /viewinghistory/i,
     reportsIgnoredColumns: true,
   },
   SPREADSHEET,

@@ -34,7 +34,10 @@ function parseCsvFile({ fileName, bytes }, { answers, timeZone, maxDate, hasSeve
   return {
     sourceFormat: (settings.destination === "watchlist" && format.watchlistId) || format.id,
     rows: records.map((record) => buildRow(record, settings)),
-    questions: questions.filter(({ options }) => options.length > 1),
+    // In a service's ZIP, each file's name settles its destination.
+    questions: questions.filter(
+      ({ id, options }) => options.length > 1 && !(hasSeveralFiles && id === "destination"),
+    ),
     ignoredColumns: format.reportsIgnoredColumns ? ignoredLabels : [],
   };
 }

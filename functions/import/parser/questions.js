@@ -34,7 +34,7 @@ function buildProfileQuestion({ records }) {
 }
 
 function buildDestinationQuestion({ format, fileName, records }) {
-  if (!format.hasAmbiguousDestination) {
+  if (!format.hasAmbiguousDestination || format.historyFileName?.test(fileName)) {
     return { id: "destination", options: [], answer: format.destination ?? "history" };
   }
   const hasWatchlistName = /watch.?list|wish.?list|to.?(watch|see)/i.test(fileName);

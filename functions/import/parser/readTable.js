@@ -9,6 +9,7 @@ import { findFormat, getKnownHeaders } from "./formats.js";
 // Tab is first, so that a one-column file keeps the commas in its titles.
 const DELIMITERS = ["\t", ",", ";", "|"];
 const LINE_ENDS = ["\r\n", "\n", "\r"];
+const AFTER_LINE_END = /(?<=\n|\r(?!\n))/;
 const MAX_HEADER_OFFSET = 16_384;
 const MAX_HEADER_LINE_INDEX = 50;
 
@@ -46,7 +47,7 @@ function readHeaderCandidate(line, lineIndex, delimiter) {
 /** Returns the line and delimiter that give the most known columns, or undefined. */
 function findHeader(leadingText) {
   const candidates = leadingText
-    .split(/\r\n|\n|\r/, MAX_HEADER_LINE_INDEX)
+    .split(AFTER_LINE_END, MAX_HEADER_LINE_INDEX)
     .flatMap((line, lineIndex) =>
       DELIMITERS.map((delimiter) => readHeaderCandidate(line, lineIndex, delimiter)),
     );
@@ -55,9 +56,9 @@ function findHeader(leadingText) {
 
 function parseRecords(text, { lineIndex, delimiter }) {
   const headerRowNumber = lineIndex + 1;
+  const tableText = text.slice(text.split(AFTER_LINE_END, lineIndex).join("").length);
   try {
-    const options = { delimiter, from_line: headerRowNumber, to: MAX_IMPORT_ROW_COUNT + 2 };
-    return parse(text, { ...CSV_OPTIONS, ...options })
+    return parse(tableText, { ...CSV_OPTIONS, delimiter, to: MAX_IMPORT_ROW_COUNT + 2 })
       .map((cells, index) => ({
         rowNumber: headerRowNumber + index,
         cells: cells.map((cell) => cell.trim()),
