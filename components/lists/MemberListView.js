@@ -17,6 +17,7 @@ import { ListHero } from "./ListHero";
 import { ListItemCell } from "./ListItemCell";
 import { ListItemMenu } from "./ListItemMenu";
 import { ListMenuButton } from "./ListMenuButton";
+import { ListToolbar } from "./ListToolbar";
 import { MembersBar } from "./MembersBar";
 import { RandomPickButton } from "./RandomPickButton";
 import { ShareListButton } from "./ShareListButton";
