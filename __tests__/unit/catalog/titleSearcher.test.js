@@ -14,6 +14,7 @@ test.each([
   ["spiderman", "Spider-Man"],
   ["jwas", "Jaws"],
   ["matirx", "The Matrix"],
+  ["godfather 2", "The Godfather Part II"],
   ["prisoner azkaben", "Harry Potter and the Prisoner of Azkaban"],
 ])("finds %j in %s", (query, name) => {
   const title = createMovie(name);

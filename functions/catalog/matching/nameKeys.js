@@ -22,11 +22,16 @@ const NUMERAL_SPELLINGS = [
 ];
 
 const NUMBERS_BY_WORD = new Map(
-  NUMERAL_SPELLINGS.flatMap((words) => words.map((word, index) => [word, index + 1])),
+  NUMERAL_SPELLINGS.flatMap((words) => words.map((word, index) => [word, String(index + 1)])),
 );
 
+/** Returns "2" for "two" or "ii", and any other word unchanged. */
+export function normalizeNumeral(word) {
+  return NUMBERS_BY_WORD.get(word) ?? word;
+}
+
 function isNumeral(word) {
-  return NUMBERS_BY_WORD.has(word) || /^\d+$/.test(word);
+  return /^\d+$/.test(normalizeNumeral(word));
 }
 
 /** Equal for names that differ only in case, accents, punctuation or spacing. */
@@ -40,7 +45,7 @@ export function getLooseKey(name) {
   return words
     .filter((word, index) => !(NUMERAL_LABELS.has(word) && isNumeral(words[index + 1])))
     .filter((word) => !IGNORED_WORDS.has(word))
-    .map((word) => NUMBERS_BY_WORD.get(word) ?? word)
+    .map(normalizeNumeral)
     .join("");
 }
 

@@ -1,5 +1,5 @@
 import { memoize } from "es-toolkit";
-import { isOneEditApart } from "./editDistance.js";
+import { distance } from "fastest-levenshtein";
 import { getExactKey, getLooseKey, getNumeralKey, getShortNames } from "./nameKeys.js";
 
 /** Shorter names that are one edit apart are usually different words. */
@@ -28,7 +28,7 @@ function isMisspelling(name, catalogName) {
   const key = getExactKey(name);
   return (
     key.length >= MIN_MISSPELLED_KEY_LENGTH &&
-    isOneEditApart(key, getExactKey(catalogName)) &&
+    distance(key, getExactKey(catalogName)) === 1 &&
     getNumeralKey(name) === getNumeralKey(catalogName)
   );
 }

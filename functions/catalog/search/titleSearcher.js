@@ -1,76 +1,63 @@
 import { MAX_SEARCH_RESULT_COUNT } from "@backrow/domain/search";
 import { normalizeName } from "@backrow/domain/titleNames";
-import { orderBy, uniq } from "es-toolkit";
+import { uniq } from "es-toolkit";
 import MiniSearch from "minisearch";
-import { isOneEditApart } from "../matching/editDistance.js";
+import { normalizeNumeral } from "../matching/nameKeys.js";
+import { createNameIndex } from "./nameIndex.js";
 
-/** Added to ln(popularity): a prefix match needs 12 times the votes to outrank an exact match. */
-const MATCH_BONUSES = { exact: 2.5, prefix: 0, oneEdit: -2 };
-const MIN_FUZZY_LENGTH = 3;
+/** Each of these is in thousands of names, so it costs time and selects nothing. */
+const STOP_WORD_PATTERN = /^(the|of|and|[a-z])$/;
+const MIN_FUZZY_WORD_LENGTH = 4;
 
-const WORD_SEARCH_OPTIONS = {
-  combineWith: "AND",
-  prefix: (_, index, terms) => index === terms.length - 1,
-  fuzzy: (term) => term.length > MIN_FUZZY_LENGTH && 0.25,
-  maxFuzzy: 2,
+const WORD_INDEX_OPTIONS = {
+  fields: ["text"],
+  processTerm: (term) => (STOP_WORD_PATTERN.test(term) ? null : normalizeNumeral(term)),
+  searchOptions: {
+    combineWith: "AND",
+    prefix: (_, index, terms) => index === terms.length - 1,
+    fuzzy: (term) => term.length >= MIN_FUZZY_WORD_LENGTH && 0.2,
+    maxFuzzy: 2,
+  },
 };
 
-function removeSpaces(text) {
-  return text.replaceAll(" ", "");
-}
-
-/** A name's keys are its whole text with and without a leading article. */
-function createEntry(title) {
-  const text = normalizeName(title.name);
-  const keys = uniq([text, text.replace(/^(the|an?) /, "")]).map(removeSpaces);
-  return { id: title.id, title, text, keys };
-}
-
-function getMatchKind({ keys }, queryKey) {
-  if (keys.includes(queryKey)) return "exact";
-  if (keys.some((key) => key.startsWith(queryKey))) return "prefix";
-  const isFuzzy = queryKey.length >= MIN_FUZZY_LENGTH;
-  return isFuzzy && keys.some((key) => isOneEditApart(key, queryKey)) ? "oneEdit" : null;
-}
-
-function getPopularityScore(title) {
-  return Math.log(2 + title.popularity);
-}
-
-/** Returns `{ searchIndex(index, query) }`. It updates only the titles that changed in index. */
+/** Returns `{ searchIndex(index, query) }`. It reindexes only the names that changed in index. */
 export function createTitleSearcher() {
-  const wordIndex = new MiniSearch({ fields: ["text"], searchOptions: WORD_SEARCH_OPTIONS });
+  const nameIndex = createNameIndex();
+  const wordIndex = new MiniSearch(WORD_INDEX_OPTIONS);
   const entriesById = new Map();
-  let loadedIndex = null;
+  let titlesById = new Map();
 
   function loadIndex(index) {
+    titlesById = index.titlesById;
     for (const entry of entriesById.values()) {
-      if (index.titlesById.get(entry.id) !== entry.title) {
-        wordIndex.remove(entry);
+      if (titlesById.get(entry.id)?.name !== entry.name) {
         entriesById.delete(entry.id);
+        nameIndex.removeEntry(entry);
+        wordIndex.remove(entry);
       }
     }
-    const newEntries = index.titles.filter(({ id }) => !entriesById.has(id)).map(createEntry);
-    newEntries.forEach((entry) => entriesById.set(entry.id, entry));
-    wordIndex.addAll(newEntries);
-    loadedIndex = index;
+    for (const { id, name } of index.titles.filter((title) => !entriesById.has(title.id))) {
+      const entry = { id, name, text: normalizeName(name) };
+      entriesById.set(id, entry);
+      nameIndex.addEntry(entry);
+      wordIndex.add(entry);
+    }
+  }
+
+  function getPopularityScore(titleId) {
+    return Math.log(2 + titlesById.get(titleId).popularity);
   }
 
   function findByWholeName(text) {
-    const queryKey = removeSpaces(text);
-    const matches = [];
-    for (const entry of entriesById.values()) {
-      const kind = getMatchKind(entry, queryKey);
-      if (kind !== null) {
-        const score = MATCH_BONUSES[kind] + getPopularityScore(entry.title);
-        matches.push({ entry, score });
-      }
-    }
-    return orderBy(matches, ["score"], ["desc"]).map(({ entry }) => entry);
+    const matches = nameIndex
+      .findMatches(text)
+      .map(({ entry, score }) => ({ entry, score: score + getPopularityScore(entry.id) }))
+      .sort((first, second) => second.score - first.score);
+    return uniq(matches.map(({ entry }) => entry));
   }
 
   function findByWords(text) {
-    const boostDocument = (id) => getPopularityScore(entriesById.get(id).title) ** 2;
+    const boostDocument = (titleId) => getPopularityScore(titleId) ** 2;
     return wordIndex.search(text, { boostDocument }).map(({ id }) => entriesById.get(id));
   }
 
@@ -82,12 +69,13 @@ export function createTitleSearcher() {
   /** Reads "dune 1984" as a name and a year. */
   function findByNameAndYear(text) {
     const [, name, year] = /^(.+) (\d{4})$/.exec(text) ?? [];
-    return name ? findEntries(name).filter(({ title }) => title.year === Number(year)) : [];
+    const entries = name ? findEntries(name) : [];
+    return entries.filter(({ id }) => titlesById.get(id).year === Number(year));
   }
 
   /** hasGoodMatch is false when every result, if any, needed a spelling correction. */
   function searchIndex(index, query) {
-    if (index !== loadedIndex) {
+    if (index.titlesById !== titlesById) {
       loadIndex(index);
     }
     const text = normalizeName(query);
@@ -96,9 +84,10 @@ export function createTitleSearcher() {
     }
     const yearEntries = findByNameAndYear(text);
     const entries = uniq([...yearEntries, ...findEntries(text)]).slice(0, MAX_SEARCH_RESULT_COUNT);
-    const containsQuery = ({ keys }) => text.split(" ").every((word) => keys[0].includes(word));
+    const containsQuery = (entry) =>
+      text.split(" ").every((word) => entry.text.replaceAll(" ", "").includes(word));
     return {
-      titles: entries.map(({ title }) => title),
+      titles: entries.map(({ id }) => titlesById.get(id)),
       hasGoodMatch: yearEntries.length > 0 || entries.some(containsQuery),
     };
   }
