@@ -1,4 +1,4 @@
-import { deckPoolRequestSchema } from "@backrow/domain/deck";
+import { deckPoolRequestSchema } from "@backrow/domain/deckPool";
 import { titleIdSchema } from "@backrow/domain/titles";
 import { onSchedule } from "firebase-functions/v2/scheduler";
 import { z } from "zod";

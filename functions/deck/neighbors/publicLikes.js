@@ -1,6 +1,6 @@
-import { HIGH_STAR_RATINGS } from "@backrow/domain/deck";
+import { HIGH_STAR_RATINGS } from "@backrow/domain/deckPool";
 
-export const DEFAULT_READ_LIMITS = {
+const DEFAULT_READ_LIMITS = {
   maxListReadCount: 250_000,
   maxReviewReadCount: 250_000,
   maxLikesPerUser: 500,
@@ -67,21 +67,26 @@ async function readHighRatings(firestore, { maxReviewReadCount }) {
   return likes;
 }
 
+/** Returns one array for each user of likes: the first maxLikesPerUser distinct title ids. */
+export function groupLikesByUser(likes, { maxLikesPerUser } = DEFAULT_READ_LIMITS) {
+  const titleIdsByUserId = new Map();
+  for (const { userId, titleId } of likes) {
+    const titleIds = titleIdsByUserId.get(userId) ?? new Set();
+    if (titleIds.size < maxLikesPerUser) {
+      titleIdsByUserId.set(userId, titleIds.add(titleId));
+    }
+  }
+  return [...titleIdsByUserId.values()].map((titleIds) => [...titleIds]);
+}
+
 /**
- * Returns one array of distinct title ids for each user: the items of their public lists and the
- * titles that they rated highly. The most recently changed lists and reviews are read first.
+ * Returns `{ userId, titleId }` for the items of public lists and for high ratings, from the most
+ * recently changed lists and reviews.
  */
 export async function readPublicLikes(firestore, limits = DEFAULT_READ_LIMITS) {
   const likesBySource = await Promise.all([
     readPublicSaves(firestore, limits),
     readHighRatings(firestore, limits),
   ]);
-  const titleIdsByUserId = new Map();
-  for (const { userId, titleId } of likesBySource.flat()) {
-    const titleIds = titleIdsByUserId.get(userId) ?? new Set();
-    if (titleIds.size < limits.maxLikesPerUser) {
-      titleIdsByUserId.set(userId, titleIds.add(titleId));
-    }
-  }
-  return [...titleIdsByUserId.values()].map((titleIds) => [...titleIds]);
+  return likesBySource.flat();
 }

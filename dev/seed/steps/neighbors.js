@@ -1,0 +1,5 @@
+import { updateNeighbors } from "../../../functions/deck/neighbors/update.js";
+
+export function seedNeighbors(context) {
+  return updateNeighbors(context);
+}

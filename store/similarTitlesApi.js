@@ -1,0 +1,15 @@
+import { callFunction } from "../services/callFunction";
+import { api } from "./api";
+
+const similarTitlesApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    getSimilarTitles: build.query({
+      query:
+        (titleId) =>
+        ({ firebase }) =>
+          callFunction(firebase, "getSimilarTitles", { titleId }),
+    }),
+  }),
+});
+
+export const { useGetSimilarTitlesQuery } = similarTitlesApi;
