@@ -1,6 +1,8 @@
 import { chunk } from "es-toolkit";
+import pLimit from "p-limit";
 
 export const MAX_BATCH_SIZE = 500;
+const MAX_CONCURRENT_COMMIT_COUNT = 3;
 
 /** Returns a snapshot's fields with its id, or null when the document does not exist. */
 export function getDocument(snapshot) {
@@ -11,14 +13,18 @@ export async function readDocument(firestore, path) {
   return getDocument(await firestore.doc(path).get());
 }
 
-/** Calls `addWrite(batch, item)`, which must add one write, and commits the batches in parallel. */
+/** Calls `addWrite(batch, item)` for each item, and commits one batch per MAX_BATCH_SIZE items. */
 export async function writeInBatches(firestore, items, addWrite) {
+  const limitConcurrency = pLimit(MAX_CONCURRENT_COMMIT_COUNT);
+
+  function commitBatch(batchItems) {
+    const batch = firestore.batch();
+    batchItems.forEach((item) => addWrite(batch, item));
+    return batch.commit();
+  }
+
   await Promise.all(
-    chunk(items, MAX_BATCH_SIZE).map((batchItems) => {
-      const batch = firestore.batch();
-      batchItems.forEach((item) => addWrite(batch, item));
-      return batch.commit();
-    }),
+    chunk(items, MAX_BATCH_SIZE).map((batchItems) => limitConcurrency(commitBatch, batchItems)),
   );
 }
 
