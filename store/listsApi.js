@@ -1,9 +1,10 @@
 import { callFunction } from "../services/callFunction";
 import { readListItems } from "../services/library/lists";
 import { mirrorListItems } from "../services/library/mirrors";
-import { fetchPublicListPage, subscribeToList } from "../services/lists";
+import { createPublicListQuery, subscribeToList } from "../services/lists";
 import { api } from "./api";
 import { createLiveQuery } from "./liveQuery";
+import { createPagedQuery } from "./pagedQuery";
 
 const SHUFFLED_TITLE_COUNT = 50;
 
@@ -15,14 +16,11 @@ const listsApi = api.injectEndpoints({
           subscribeToList(firebase, listId, onData, onError),
       }),
     ),
-    getPublicListPages: build.infiniteQuery({
-      infiniteQueryOptions: { initialPageParam: null, getNextPageParam: (page) => page.nextCursor },
-      query:
-        ({ queryArg: list, pageParam: cursor }) =>
-        ({ firebase }) =>
-          fetchPublicListPage(firebase, list, cursor),
-      keepUnusedDataFor: 0,
-    }),
+    getPublicListRows: build.query(
+      createPagedQuery({
+        createQuery: ({ firebase }, list) => createPublicListQuery(firebase, list),
+      }),
+    ),
     // Holds true once the items are in SQLite, from which screens read them.
     mirrorListItems: build.query(
       createLiveQuery({
@@ -55,7 +53,7 @@ const listsApi = api.injectEndpoints({
 });
 
 export const {
-  useGetPublicListPagesInfiniteQuery,
+  useGetPublicListRowsQuery,
   useGetPublicListQuery,
   useGetStreamableTitleIdsQuery,
   useMirrorListItemsQuery,

@@ -3,8 +3,9 @@ import { shuffle, uniqBy } from "es-toolkit";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useDisclosure } from "../../hooks/useDisclosure";
+import { usePages } from "../../hooks/usePages";
 import { useProfile } from "../../hooks/useProfiles";
-import { useGetPublicListPagesInfiniteQuery } from "../../store/listsApi";
+import { useGetPublicListRowsQuery } from "../../store/listsApi";
 import { spacing } from "../../theme";
 import { Chip } from "../common/Chip";
 import { EmptyState } from "../common/EmptyState";
@@ -25,8 +26,7 @@ export function PublicListView({ list }) {
   const reportSheet = useDisclosure();
   const { id: listId, kind, ownerId } = list;
   const { profile: owner } = useProfile(ownerId);
-  const pages = useGetPublicListPagesInfiniteQuery({ listId, kind, ownerId });
-  const rows = pages.data?.pages.flatMap((page) => page.rows) ?? [];
+  const { rows, listProps } = usePages(useGetPublicListRowsQuery({ listId, kind, ownerId }));
   const titles = uniqBy(rows, (row) => row.titleId).map((row) => row.title);
 
   const actions = (
@@ -70,12 +70,7 @@ export function PublicListView({ list }) {
             message={t("empty.public.message")}
           />
         }
-        isLoading={pages.isLoading}
-        isLoadingMore={pages.isFetchingNextPage}
-        error={pages.error}
-        onRetry={pages.refetch}
-        onRefresh={pages.refetch}
-        onEndReached={() => pages.hasNextPage && pages.fetchNextPage()}
+        {...listProps}
       />
       <ReportSheet
         target={{ type: "list", id: listId, userId: ownerId }}
