@@ -1,0 +1,157 @@
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { partition } from "es-toolkit";
+import { setStringAsync } from "expo-clipboard";
+import { createTestContext, createTestUser, createTestUsers } from "../../support";
+import {
+  ALIEN_ID,
+  HEAT_ID,
+  JAWS_ID,
+  applyMutations,
+  createCustomList,
+  readListTitleIds,
+} from "../../support/library";
+import { renderApp } from "../../support/renderApp";
+import { readTitle, waitForEmptyOutbox } from "../../support/sync";
+
+jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn(async () => true) }));
+
+async function openList({ titleIds = [JAWS_ID, ALIEN_ID, HEAT_ID], ...userFields } = {}) {
+  const user = await createTestUser(userFields);
+  const listId = await createCustomList(user, { titleIds });
+  const app = await renderApp({ user, path: `lists/${listId}` });
+  await waitFor(() => expect(getRowNames(app)).toHaveLength(titleIds.length));
+  return { app, listId };
+}
+
+function getRowNames(app) {
+  return app
+    .queryAllByRole("button", { name: /^Options for / })
+    .map((button) => button.props.accessibilityLabel.replace("Options for ", ""));
+}
+
+test("Undo puts a removed title back where it was", async () => {
+  const { app, listId } = await openList();
+  fireEvent.press(app.getByRole("button", { name: "Options for Alien" }));
+  fireEvent.press(await app.findByRole("button", { name: "Remove from list" }));
+  await waitFor(() => expect(getRowNames(app)).not.toContain("Alien"));
+
+  fireEvent.press(screen.getByRole("button", { name: "Undo" }));
+
+  await waitFor(() => expect(getRowNames(app)).toContain("Alien"));
+  await waitForEmptyOutbox(app);
+  expect(await readListTitleIds(listId)).toEqual([JAWS_ID, ALIEN_ID, HEAT_ID]);
+});
+
+test("search narrows the list", async () => {
+  const { app } = await openList();
+
+  fireEvent.changeText(app.getByRole("searchbox", { name: "Search this list" }), "ÁLI");
+
+  await waitFor(() => expect(getRowNames(app)).toEqual(["Alien"]));
+});
+
+test("a title can be reordered without dragging", async () => {
+  const { app, listId } = await openList();
+
+  fireEvent.press(app.getByRole("button", { name: "Reorder" }));
+  fireEvent.press(await app.findByRole("button", { name: "Move Heat up" }));
+
+  await waitFor(async () =>
+    expect(await readListTitleIds(listId)).toEqual([JAWS_ID, HEAT_ID, ALIEN_ID]),
+  );
+});
+
+test("a random pick is one of the list's titles", async () => {
+  const { app } = await openList();
+
+  fireEvent.press(app.getByRole("button", { name: "Pick for me" }));
+
+  expect(await app.findByRole("header", { name: /^(Jaws|Alien|Heat)$/ })).toBeOnTheScreen();
+});
+
+test("On my services keeps only what a Pro user can stream", async () => {
+  const { catalog } = createTestContext();
+  const streamableIds = await catalog.getTitleIdsOnServices("US", ["netflix"]);
+  const [[streamableTitle], [otherTitle]] = partition((await catalog.getIndex()).titles, ({ id }) =>
+    streamableIds.has(id),
+  );
+  const { app } = await openList({
+    isPro: true,
+    services: ["netflix"],
+    titleIds: [otherTitle.id, streamableTitle.id],
+  });
+
+  fireEvent.press(app.getByRole("checkbox", { name: "On my services" }));
+
+  await waitFor(() => expect(getRowNames(app)).toEqual([streamableTitle.name]));
+});
+
+test("On my services shows a free user the upgrade prompt", async () => {
+  const { app } = await openList();
+
+  fireEvent.press(app.getByRole("checkbox", { name: "On my services" }));
+
+  expect(await app.findByRole("header", { name: "Filter by service with Pro" })).toBeOnTheScreen();
+});
+
+test("Copy link copies the list's deep link", async () => {
+  const { app, listId } = await openList();
+
+  fireEvent.press(app.getByRole("button", { name: "Share list" }));
+  fireEvent.press(await app.findByRole("button", { name: "Copy link" }));
+
+  await waitFor(() =>
+    expect(setStringAsync).toHaveBeenCalledWith(expect.stringContaining(`lists/${listId}`)),
+  );
+});
+
+describe("a link to another user's list", () => {
+  async function openAsVisitor(visibility) {
+    const [owner, visitor] = await createTestUsers(2);
+    const members = visibility === "collaborative" ? [visitor] : [];
+    const listId = await createCustomList(owner, { visibility, members, titleIds: [JAWS_ID] });
+    return {
+      owner,
+      visitor,
+      listId,
+      app: await renderApp({ user: visitor, path: `lists/${listId}` }),
+    };
+  }
+
+  test("shows a public list without its editing controls", async () => {
+    const { app } = await openAsVisitor("public");
+
+    expect(await app.findByRole("button", { name: "Jaws" })).toBeOnTheScreen();
+    expect(app.queryByRole("button", { name: "Add titles" })).not.toBeOnTheScreen();
+  });
+
+  test("shows no access for a private list", async () => {
+    const { app } = await openAsVisitor("private");
+
+    expect(await app.findByText("You can't open this list")).toBeOnTheScreen();
+  });
+
+  test("shows no access once the member is removed", async () => {
+    const { owner, visitor, listId, app } = await openAsVisitor("collaborative");
+    await app.findByRole("button", { name: "Jaws" });
+
+    await applyMutations(owner, [{ type: "removeListMember", listId, memberId: visitor.uid }]);
+
+    expect(await app.findByText("You can't open this list")).toBeOnTheScreen();
+  });
+
+  test("gives the reason when an offline edit is refused", async () => {
+    const { owner, visitor, listId, app } = await openAsVisitor("collaborative");
+    fireEvent.press(await app.findByRole("button", { name: "Options for Jaws" }));
+    await app.setOnline(false);
+    fireEvent.press(await app.findByRole("button", { name: "Remove from list" }));
+    await screen.findByText("Removed Jaws");
+    await applyMutations(owner, [{ type: "removeListMember", listId, memberId: visitor.uid }]);
+
+    await app.setOnline(true);
+
+    expect(
+      await screen.findByText("A change was undone. You're no longer a member of that list."),
+    ).toBeOnTheScreen();
+  });
+});
