@@ -1,11 +1,14 @@
 import { createDevContext } from "../../dev/functions/createDevContext.js";
 import { getDocument, readDocument } from "../../functions/common/documents.js";
+import { addCleanup } from "./cleanup.js";
 
 export { createDevContext as createTestContext };
 
 export const adminContext = createDevContext();
 
 export const { firestore: adminFirestore, auth: adminAuth } = adminContext;
+
+addCleanup(() => adminFirestore.terminate());
 
 /** Returns the document at path with its id, or null. Rules do not apply. */
 export function readAdminDocument(path) {

@@ -1,3 +1,4 @@
+import http from "node:http";
 import { getApps, initializeApp } from "firebase-admin/app";
 import { getAuth } from "firebase-admin/auth";
 import { getFirestore } from "firebase-admin/firestore";
@@ -13,7 +14,9 @@ export function createDevContext(overrides) {
   if (!process.env.FIRESTORE_EMULATOR_HOST) {
     throw new Error("FIRESTORE_EMULATOR_HOST is not set. Use an npm script, such as npm test.");
   }
-  const app = getApps()[0] ?? initializeApp({ projectId: PROJECT_ID });
+  // A busy process can miss that the Auth emulator closed an idle socket, so none is reused.
+  const httpAgent = new http.Agent({ keepAlive: false });
+  const app = getApps()[0] ?? initializeApp({ projectId: PROJECT_ID, httpAgent });
   return createContext({
     firestore: getFirestore(app),
     auth: getAuth(app),

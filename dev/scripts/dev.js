@@ -17,6 +17,8 @@ import { startPosterServer } from "./staticServers.js";
 
 const ALL_INTERFACES = "0.0.0.0";
 const METRO_READY_PATTERN = /Waiting on/;
+// Offline, Expo prints this for every manifest, although the dev configuration names no asset.
+const ROUTINE_WARNING_PATTERN = /Unable to resolve manifest assets/;
 
 /** Returns the address at which a phone on the same network reaches this computer. */
 function getPublicHost() {
@@ -56,7 +58,7 @@ function runMetro(publicHost, port) {
   const args = ["start", "dev", "--port", String(port), ...process.argv.slice(2)];
   const { child, exitCodePromise } = startPackageScript("expo/bin/cli", args, {
     env: { ...process.env, REACT_NATIVE_PACKAGER_HOSTNAME: publicHost },
-    stdio: ["ignore", "pipe", "inherit"],
+    stdio: ["ignore", "pipe", "pipe"],
   });
   createInterface({ input: child.stdout }).on("line", (line) => {
     if (METRO_READY_PATTERN.test(line)) {
@@ -64,6 +66,9 @@ function runMetro(publicHost, port) {
     } else {
       console.log(line);
     }
+  });
+  createInterface({ input: child.stderr }).on("line", (line) => {
+    if (!ROUTINE_WARNING_PATTERN.test(line)) console.error(line);
   });
   return exitCodePromise;
 }

@@ -47,7 +47,7 @@ export function failCommand(error) {
 
 /** Runs main, which may return an exit code. Exit handlers also run after a failure or a signal. */
 export function runCommand(main) {
-  Object.assign(process.env, OFFLINE_ENVIRONMENT);
+  Object.assign(process.env, { ...OFFLINE_ENVIRONMENT, ...process.env });
   if (process.env.CATALOG_DIRECTORY) {
     // The functions run in another working directory.
     process.env.CATALOG_DIRECTORY = path.resolve(process.env.CATALOG_DIRECTORY);

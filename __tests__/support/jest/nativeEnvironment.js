@@ -1,6 +1,6 @@
 const ReactNativeEnvironment = require("@react-native/jest-preset/jest/react-native-env");
 
-/** jest-expo stubs these globals. nativeSetup.js restores them, so requests reach the emulators. */
+/** jest-expo stubs these globals. setup.js restores them, so requests reach the emulators. */
 module.exports = class NativeEnvironment extends ReactNativeEnvironment {
   async setup() {
     await super.setup();

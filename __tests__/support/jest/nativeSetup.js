@@ -2,7 +2,6 @@ import "react-native-gesture-handler/jestSetup";
 import { configure } from "@testing-library/react-native";
 import { setUpTests } from "react-native-reanimated";
 
-Object.assign(globalThis, globalThis.nodeGlobals);
 setUpTests();
 configure({ asyncUtilTimeout: 30_000 });
 
