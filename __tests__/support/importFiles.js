@@ -35,3 +35,19 @@ export function createZip(contentsByPath) {
   }
   return zip.generateAsync({ type: "nodebuffer", compression: "DEFLATE" });
 }
+
+/** Returns a `files` service whose picker always returns content. */
+export function createFakeFiles(content = []) {
+  const bytes = getFileBytes(content);
+  const sharedFiles = [];
+  return {
+    sharedFiles,
+    pickFile: async () => ({
+      name: "history.csv",
+      byteCount: bytes.length,
+      readBase64: async () => bytes.toString("base64"),
+      release: () => {},
+    }),
+    shareFile: async (file) => sharedFiles.push(file),
+  };
+}
