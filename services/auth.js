@@ -1,8 +1,10 @@
 import { AppError } from "@backrow/domain/errors";
+import { noop } from "es-toolkit";
 import {
   EmailAuthProvider,
   GoogleAuthProvider,
   OAuthProvider,
+  beforeAuthStateChanged,
   createUserWithEmailAndPassword,
   deleteUser,
   reauthenticateWithCredential,
@@ -61,14 +63,15 @@ export async function signInWithEmail({ auth }, { email, password }) {
 /** method is "apple" or "google". */
 export async function signInWithProvider({ auth }, signInProviders, method) {
   const identity = await signInProviders[method].requestIdentity();
-  const { user } = await mapAuthError(
-    signInWithCredential(auth, createCredential(method, identity)),
-    PROVIDER_ERROR_CODES,
-  );
-  // Apple sends the name on the first authorization only, outside the ID token.
-  if (identity.displayName && !user.displayName) {
-    await mapAuthError(updateProfile(user, { displayName: identity.displayName }));
-  }
+  // Apple sends the name on the first authorization only, outside the ID token. Onboarding reads
+  // it as soon as the session starts, and asks for a name anyway when storing it fails.
+  const unsubscribe = beforeAuthStateChanged(auth, async (user) => {
+    if (identity.displayName && !user.displayName) {
+      await updateProfile(user, { displayName: identity.displayName }).catch(noop);
+    }
+  });
+  const request = signInWithCredential(auth, createCredential(method, identity));
+  await mapAuthError(request.finally(unsubscribe), PROVIDER_ERROR_CODES);
 }
 
 export function getProviderDisplayName({ auth }) {

@@ -1,4 +1,4 @@
-import { getCalendars, getLocales } from "expo-localization";
+import { getLocales } from "expo-localization";
 import { isCountryCode } from "../utils/countries";
 
 const FALLBACK_COUNTRY = "US";
@@ -9,5 +9,5 @@ export function getDeviceCountry() {
 }
 
 export function getDeviceTimeZone() {
-  return getCalendars()[0].timeZone ?? "UTC";
+  return Intl.DateTimeFormat().resolvedOptions().timeZone;
 }

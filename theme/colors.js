@@ -34,7 +34,7 @@ export const THEMES = {
       inverse: "#FFFFFF",
       onInverse: "#000000",
       scrim: "#05070F",
-      skeleton: "#2A3B5A",
+      skeleton: "#32466B",
     },
     textColors: {
       textSecondary: "#97B8D6",
@@ -97,7 +97,7 @@ export const gradients = {
 };
 
 export const shadows = {
-  floating: "0 8px 24px rgba(5, 7, 15, 0.28)",
+  floating: "0 6px 24px rgba(5, 7, 15, 0.18)",
 };
 
 /** Returns hexColor ("#RRGGBB") with an alpha channel from 0 to 1. */

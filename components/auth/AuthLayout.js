@@ -15,7 +15,7 @@ export function AuthLayout({ title, children, switchPrompt, switchLabel, onSwitc
   const insets = useSafeAreaInsets();
   return (
     <Screen isScrollable hasTopInset={false} hasGutter={false} contentStyle={styles.content}>
-      <View style={[styles.hero, { paddingTop: insets.top + 64 }]}>
+      <View style={[styles.hero, { paddingTop: insets.top + 76 }]}>
         <PosterWall />
         <Wordmark />
         <Text weight="medium" color="textSecondary" align="center">

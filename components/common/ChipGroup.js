@@ -20,7 +20,7 @@ export function ChipGroup({ children, isScrollable = false, style }) {
 }
 
 const styles = StyleSheet.create({
-  wrapped: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+  wrapped: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: spacing.sm },
   scrollView: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.gutter },
   row: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs },
 });

@@ -9,7 +9,6 @@ export function ErrorState({ error, onRetry, style }) {
     return (
       <EmptyState
         icon="cloud-offline-outline"
-        color="warning"
         title={t("errorState.offlineTitle")}
         message={t("errorState.offlineMessage")}
         {...sharedProps}

@@ -65,7 +65,7 @@ export function ToastCard({ toast, onHide }) {
 const useStyles = createStyles(({ colors }) => ({
   shadow: {
     alignSelf: "stretch",
-    marginHorizontal: spacing.md,
+    marginHorizontal: spacing.sm,
     borderRadius: radius.toast,
     boxShadow: shadows.floating,
   },

@@ -27,7 +27,8 @@ export function ToastHost() {
   return (
     <Toast
       config={TOAST_CONFIG}
-      topOffset={insets.top + spacing.sm}
+      type="card"
+      topOffset={insets.top + spacing.xs}
       onShow={({ props }) => {
         visibleToastRef.current = props.toast;
       }}
