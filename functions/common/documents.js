@@ -1,8 +1,6 @@
 import { chunk } from "es-toolkit";
-import pLimit from "p-limit";
 
 export const MAX_BATCH_SIZE = 500;
-const MAX_CONCURRENT_COMMIT_COUNT = 3;
 
 /** Returns a snapshot's fields with its id, or null when the document does not exist. */
 export function getDocument(snapshot) {
@@ -13,19 +11,16 @@ export async function readDocument(firestore, path) {
   return getDocument(await firestore.doc(path).get());
 }
 
-/** Calls `addWrite(batch, item)` for each item, and commits one batch per MAX_BATCH_SIZE items. */
+/**
+ * Calls `addWrite(batch, item)` for each item, and commits one batch per MAX_BATCH_SIZE items. The
+ * commits are sequential, because concurrent ones time out waiting for locks on a busy database.
+ */
 export async function writeInBatches(firestore, items, addWrite) {
-  const limitConcurrency = pLimit(MAX_CONCURRENT_COMMIT_COUNT);
-
-  function commitBatch(batchItems) {
+  for (const batchItems of chunk(items, MAX_BATCH_SIZE)) {
     const batch = firestore.batch();
     batchItems.forEach((item) => addWrite(batch, item));
-    return batch.commit();
+    await batch.commit();
   }
-
-  await Promise.all(
-    chunk(items, MAX_BATCH_SIZE).map((batchItems) => limitConcurrency(commitBatch, batchItems)),
-  );
 }
 
 /** Deletes every document that matches query, one page in memory at a time. Subcollections remain. */
