@@ -2,7 +2,6 @@ import { useTranslation } from "react-i18next";
 import { Pressable, StyleSheet, View } from "react-native";
 import { useTitleStatus } from "../../hooks/useTitleStatus";
 import { ACTION_STYLES, MIN_TARGET_SIZE, spacing } from "../../theme";
-import { Icon } from "../common/Icon";
 import { Pill } from "../common/Pill";
 import { RatingPill } from "../common/RatingPill";
 import { Text } from "../common/Text";
@@ -26,14 +25,12 @@ export function SearchResultRow({ title, isSelected, onPress }) {
       onPress={onPress}
       aria-selected={isSelected}
       trailing={
-        // It repeats the row's own action, so screen readers skip it.
-        <Pressable aria-hidden onPress={onPress} style={styles.trailing}>
-          {isSelected === undefined ? (
-            <Icon name="chevron-forward" size={18} color="textSecondary" />
-          ) : (
+        isSelected !== undefined && (
+          // It repeats the row's own action, so screen readers skip it.
+          <Pressable aria-hidden onPress={onPress} style={styles.trailing}>
             <SelectionMark isSelected={isSelected} />
-          )}
-        </Pressable>
+          </Pressable>
+        )
       }
     >
       <View style={styles.details}>

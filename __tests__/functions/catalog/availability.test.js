@@ -2,6 +2,7 @@ import {
   loadAvailabilityFile,
   parseAvailabilityFile,
 } from "../../../functions/catalog/availability/availabilityFile.js";
+import { AVAILABILITY_TTL_MS } from "../../../functions/catalog/availability/availabilityReader.js";
 import { saveTitles } from "../../../functions/catalog/titleStore.js";
 import { createCatalogContext } from "../../support/catalog.js";
 import { createMovie, createShow } from "../../support/titles.js";
@@ -88,6 +89,19 @@ test("lists the titles in a service's subscription, without its rentals", async 
   await loadLines(context, createLine(heat), createLine(alien, { kind: "rent" }));
 
   expect([...(await context.catalog.getTitleIdsOnServices("US", ["netflix"]))]).toEqual([heat.id]);
+});
+
+test.each([
+  [AVAILABILITY_TTL_MS - 1, undefined],
+  [AVAILABILITY_TTL_MS, [NETFLIX]],
+])("%i ms after caching a miss, returns the offers %j", async (elapsedMs, expectedOffers) => {
+  const context = await createCatalogContext({ cachedTitles });
+  await getOffers(context, heat);
+  await loadLines(context, createLine(heat));
+
+  context.advanceClock(elapsedMs);
+
+  expect(await getOffers(context, heat)).toEqual(expectedOffers);
 });
 
 describe("a web channel", () => {

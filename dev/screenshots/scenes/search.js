@@ -62,6 +62,10 @@ export const scenes = {
       await press("Aliens");
       await waitForText("Saved");
       await capture("search-picker-results");
+
+      await press("Clear search");
+      await waitForText("Recent");
+      await capture("search-recent");
     },
   },
 };
