@@ -27,10 +27,11 @@ const REST_TIMING = { duration: CARD_EXIT_DURATION_MS, easing: Easing.quad };
 
 /**
  * Moves one card on the UI thread. The card leaves when a drag commits or swipedAction is set, and
- * returns when swipedAction is cleared. While it is dragged, it moves the stack's topPosition from
- * its own position toward the next. `motion` holds `{ x, y, action, progress, exitProgress }`.
+ * returns when swipedAction is cleared. While it is dragged, stackLift raises the cards underneath
+ * by up to half a position. onSwipe resolves with whether the swipe was recorded.
+ * `motion` holds `{ x, y, action, progress, exitProgress }`.
  */
-export function useCardMotion({ position, topPosition, isTop, swipedAction, onSwipe }) {
+export function useCardMotion({ position, stackLift, isTop, swipedAction, onSwipe }) {
   const cardWidth = useWindowDimensions().width - 2 * spacing.gutter;
   const dragX = useSharedValue(0);
   const dragY = useSharedValue(0);
@@ -64,7 +65,8 @@ export function useCardMotion({ position, topPosition, isTop, swipedAction, onSw
     dragX.set(withSpring(0, CARD_SPRING));
     dragY.set(withSpring(0, CARD_SPRING));
     exitProgress.set(withSpring(0, CARD_SPRING));
-  }, [isExiting, dragX, dragY, exitProgress]);
+    stackLift.set(withSpring(0, CARD_SPRING));
+  }, [isExiting, dragX, dragY, exitProgress, stackLift]);
 
   useEffect(() => {
     if (swipedAction && !isExiting.get()) {
@@ -73,6 +75,12 @@ export function useCardMotion({ position, topPosition, isTop, swipedAction, onSw
       animateReturn();
     }
   }, [swipedAction, isExiting, animateExit, animateReturn]);
+
+  async function commitSwipe(action) {
+    if (!(await onSwipe(action))) {
+      animateReturn();
+    }
+  }
 
   const panGesture = Gesture.Pan()
     .withTestId(`card-pan-${position}`)
@@ -85,16 +93,15 @@ export function useCardMotion({ position, topPosition, isTop, swipedAction, onSw
       wasPastThreshold.set(progress === 1);
       dragX.set(translationX);
       dragY.set(translationY);
-      topPosition.set(position + progress / 2);
+      stackLift.set(progress / 2);
     })
     .onEnd((event, isSuccess) => {
       const action = isSuccess ? getReleaseAction(event, cardWidth) : null;
       if (action) {
         animateExit(action, RELEASE_TIMING);
-        scheduleOnRN(onSwipe, action);
+        scheduleOnRN(commitSwipe, action);
       } else if (!isExiting.get()) {
         animateReturn();
-        topPosition.set(withSpring(position, CARD_SPRING));
       }
     });
 

@@ -40,9 +40,11 @@ export function useDeck() {
     deck,
     async swipeCard(card, action) {
       playHaptic("impact");
-      if (await runThunk(swipeCard({ titleId: card.id, action }))) {
+      const isRecorded = await runThunk(swipeCard({ titleId: card.id, action }));
+      if (isRecorded) {
         AccessibilityInfo.announceForAccessibility(t(`results.${action}`, { name: card.name }));
       }
+      return isRecorded;
     },
     undoSwipe: () => runThunk(undoLastSwipe()),
     changeFilter: (filter) => runThunk(changeDeckFilter(filter)),

@@ -1,3 +1,4 @@
+import { MAX_EXCLUDED_TITLE_COUNT } from "@backrow/domain/deckPool";
 import { readCachedValue, writeCachedValue } from "./cache";
 import { callFunction } from "./callFunction";
 import { findExcludedTitleIds, readExcludedTitleIds, readSeeds } from "./library/deckHistory";
@@ -27,15 +28,18 @@ export async function fetchDeckPool(
     readExcludedTitleIds(database, { userId, now: Date.now() }),
     readSeeds(database, userId),
   ]);
-  const { cards, hasMore } = await callFunction(firebase, "getDeckPool", {
+  const { cards } = await callFunction(firebase, "getDeckPool", {
     filter,
     genreWeights,
     excludedTitleIds,
     seeds: seeds.filter(({ titleId }) => titleId !== undoableTitleId),
   });
-  const poolInfo = { filter, country, hasMore, fetchedAt: Date.now() };
   // The library may have changed during the request.
-  return omitExcludedCards(database, userId, { cards, poolInfo });
+  const pool = await omitExcludedCards(database, userId, { cards });
+  // Omitted cards count as used and so bring the next request forward, unless it would repeat them.
+  const isTruncated = excludedTitleIds.length === MAX_EXCLUDED_TITLE_COUNT;
+  const cardCount = isTruncated ? pool.cards.length : cards.length;
+  return { ...pool, poolInfo: { filter, country, cardCount, fetchedAt: Date.now() } };
 }
 
 export function saveDeckPool(database, pool) {

@@ -12,7 +12,7 @@ const initialState = {
   isRestored: false,
   filter: EMPTY_DECK_FILTER,
   hasSeenHint: false,
-  // The pool's unswiped cards, and the `{ filter, country, hasMore, fetchedAt }` of its request.
+  // The pool's unswiped cards, and the `{ filter, country, cardCount, fetchedAt }` of its request.
   cards: [],
   poolInfo: null,
   isFetching: false,
@@ -21,7 +21,6 @@ const initialState = {
   queue: [],
   recentSwipes: [],
   swipeCount: 0,
-  swipeCountAtFetch: 0,
   // `{ mutationId, card, expiresAt }` of the latest swipe, until its undo window ends.
   undoableSwipe: null,
   wasSwipeRefused: false,
@@ -46,14 +45,13 @@ export const deckSlice = createSlice({
       state.error = null;
     },
     poolReceived(state, { payload: { pool, genreWeights } }) {
-      const { queue, recentSwipes, swipeCount } = original(state);
+      const { queue, recentSwipes } = original(state);
       const cards = differenceBy(
         unionBy(pool.cards, queue.slice(0, VISIBLE_CARD_COUNT), getId),
         recentSwipes.map(({ card }) => card),
         getId,
       );
-      const changes = { ...pool, cards, isFetching: false, swipeCountAtFetch: swipeCount };
-      return updateDeck(state, changes, { genreWeights });
+      return updateDeck(state, { ...pool, cards, isFetching: false }, { genreWeights });
     },
     deckFailed(state, { payload: error }) {
       state.isRestored = true;

@@ -11,19 +11,18 @@ import { selectIsOnline } from "./connectivitySlice";
 import { deckActions, selectDeck, selectDeckFilter } from "./deckSlice";
 import { changeDeckFilter, refreshPool } from "./deckThunks";
 
-export const SWIPES_PER_POOL = 25;
-const MIN_POOL_CARD_COUNT = 50;
+/** A pool is replaced after this many of its cards were swiped or entered the library. */
+export const MAX_USED_CARD_COUNT = 25;
 const MAX_POOL_AGE_MS = 6 * millisecondsInHour;
 
 function selectIsPoolStale(state) {
-  const { poolInfo, filter, cards, swipeCount, swipeCountAtFetch } = selectDeck(state);
+  const { poolInfo, filter, cards } = selectDeck(state);
   return (
     poolInfo === null ||
     !isEqual(poolInfo.filter, filter) ||
     poolInfo.country !== selectUser(state).country ||
     selectNow(state) - poolInfo.fetchedAt > MAX_POOL_AGE_MS ||
-    swipeCount - swipeCountAtFetch >= SWIPES_PER_POOL ||
-    (poolInfo.hasMore && cards.length < MIN_POOL_CARD_COUNT)
+    poolInfo.cardCount - cards.length >= MAX_USED_CARD_COUNT
   );
 }
 

@@ -1,6 +1,6 @@
 import { useEffect } from "react";
 import { StyleSheet, View } from "react-native";
-import { useSharedValue, withSpring } from "react-native-reanimated";
+import { useDerivedValue, useSharedValue, withSpring } from "react-native-reanimated";
 import { VISIBLE_CARD_COUNT } from "../../store/deckSlice";
 import { CARD_SPRING, MAX_STACK_DEPTH, STACK_OFFSET } from "../../theme/discover";
 import { CardFrame } from "./CardFrame";
@@ -16,8 +16,14 @@ const SWIPED_CARD_COUNT = 2;
  */
 export function CardStack({ deck, onSwipe, onDismissHint }) {
   const { queue, recentSwipes, swipeCount, hasSeenHint } = deck;
-  const topPosition = useSharedValue(swipeCount);
-  useEffect(() => topPosition.set(withSpring(swipeCount, CARD_SPRING)), [swipeCount, topPosition]);
+  const restPosition = useSharedValue(swipeCount);
+  const stackLift = useSharedValue(0);
+  const topPosition = useDerivedValue(() => restPosition.get() + stackLift.get());
+
+  useEffect(() => {
+    restPosition.set(withSpring(swipeCount, CARD_SPRING));
+    stackLift.set(withSpring(0, CARD_SPRING));
+  }, [swipeCount, restPosition, stackLift]);
 
   const swipes = recentSwipes.slice(-SWIPED_CARD_COUNT);
   const layers = [...swipes, ...queue.slice(0, VISIBLE_CARD_COUNT).map((card) => ({ card }))]
@@ -36,11 +42,12 @@ export function CardStack({ deck, onSwipe, onDismissHint }) {
           card={card}
           position={position}
           topPosition={topPosition}
+          stackLift={stackLift}
           isTop={position === swipeCount}
           swipedAction={action}
           onSwipe={(newAction) => onSwipe(card, newAction)}
         >
-          {!hasSeenHint && position === 0 && <SwipeHint onDismiss={onDismissHint} />}
+          {!hasSeenHint && position === 0 && <SwipeHint card={card} onDismiss={onDismissHint} />}
         </SwipeCard>
       ))}
     </View>

@@ -14,8 +14,8 @@ import { SwipeStamp } from "./SwipeStamp";
 const MAX_TILT_WIDTH_FRACTION = 0.7;
 const MAX_PRESS_PROGRESS = 0.1;
 
-export function SwipeCard({ card, children, ...motionProps }) {
-  const { position, topPosition, isTop, onSwipe } = motionProps;
+export function SwipeCard({ card, topPosition, children, ...motionProps }) {
+  const { position, isTop, onSwipe } = motionProps;
   const { t } = useTranslation("discover");
   const navigation = useNavigation();
   const { motion, panGesture, cardWidth } = useCardMotion(motionProps);

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { ACTION_STYLES, createStyles, radius, spacing, withAlpha } from "../../theme";
 import { Button } from "../common/Button";
 import { Icon } from "../common/Icon";
+import { Poster } from "../common/Poster";
 import { Text } from "../common/Text";
 
 function Direction({ action }) {
@@ -20,11 +21,13 @@ function Direction({ action }) {
 }
 
 /** Covers a new user's first card, which can be dragged with the hint on it. */
-export function SwipeHint({ onDismiss }) {
+export function SwipeHint({ card, onDismiss }) {
   const { t } = useTranslation("discover");
   const styles = useStyles();
   return (
     <View style={[StyleSheet.absoluteFill, styles.overlay]}>
+      <Poster title={card} hasCaption={false} blurRadius={16} style={StyleSheet.absoluteFill} />
+      <View style={[StyleSheet.absoluteFill, styles.scrim]} />
       <Text accessibilityRole="header" variant="heading" color="onImage" align="center">
         {t("hint.title")}
       </Text>
@@ -53,8 +56,8 @@ const useStyles = createStyles(({ colors }) => ({
     alignItems: "center",
     justifyContent: "space-evenly",
     padding: spacing.sm,
-    backgroundColor: withAlpha(colors.imageScrim, 0.9),
   },
+  scrim: { backgroundColor: withAlpha(colors.imageScrim, 0.68) },
   diagram: { alignItems: "center", gap: spacing.xs },
   middleRow: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
   direction: {

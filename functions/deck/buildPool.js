@@ -6,7 +6,7 @@ import { scoreNeighbors } from "./neighbors/score.js";
 import { getReason } from "./reason.js";
 
 const RELEVANT_CARD_COUNT = 150;
-export const CARDS_PER_GROUP = 15;
+const CARDS_PER_GROUP = 15;
 
 /**
  * Returns the RELEVANT_CARD_COUNT titles with the highest scores, plus the best CARDS_PER_GROUP of
@@ -45,7 +45,7 @@ function getNeighborScores({ titlesById, neighborsByTitleId }, seeds, candidateT
 }
 
 /**
- * Returns `{ cards, hasMore }` for a pool request. sources holds the `titles` to choose from, the
+ * Returns the cards for a pool request. sources holds the `titles` to choose from, the
  * index's `titlesById`, `neighborsByTitleId` and `friendNamesByTitleId`.
  */
 export function buildPool(sources, { filter, genreWeights, seeds, excludedTitleIds }) {
@@ -66,7 +66,7 @@ export function buildPool(sources, { filter, genreWeights, seeds, excludedTitleI
     getSelectionScore({ genres: title.genres, baseScore: getTitleBaseScore(title) }),
   );
 
-  const cards = poolTitles.map((title) => ({
+  return poolTitles.map((title) => ({
     ...getTitleSummary(title),
     language: title.language,
     baseScore: getTitleBaseScore(title),
@@ -76,5 +76,4 @@ export function buildPool(sources, { filter, genreWeights, seeds, excludedTitleI
       genreWeights,
     }),
   }));
-  return { cards, hasMore: cards.length < candidateTitles.length };
 }

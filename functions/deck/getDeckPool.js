@@ -46,9 +46,9 @@ export async function getDeckPool(context, { userId, user, input }) {
     readFriendFavorites(firestore, userId),
   ]);
   const titles = await filterByServices(catalog, index.titles, { country, serviceIds });
-  const { cards, hasMore } = buildPool(
+  const cards = buildPool(
     { titles, titlesById: index.titlesById, neighborsByTitleId, friendNamesByTitleId },
     input,
   );
-  return { cards: await addServiceIds(catalog, cards, country), hasMore };
+  return { cards: await addServiceIds(catalog, cards, country) };
 }

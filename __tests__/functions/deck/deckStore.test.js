@@ -3,7 +3,7 @@ import { selectGenreWeights, selectQuota } from "../../../store/accountSelectors
 import { selectDeck } from "../../../store/deckSlice";
 import { changeDeckFilter, refreshPool, swipeCard, undoLastSwipe } from "../../../store/deckThunks";
 import { setSystemListItem } from "../../../store/libraryActions";
-import { SWIPES_PER_POOL, startDeck } from "../../../store/startDeck";
+import { MAX_USED_CARD_COUNT, startDeck } from "../../../store/startDeck";
 import { addCleanup, adminFirestore, waitUntil } from "../../support";
 import { getIds } from "../../support/cards";
 import { createTestDevice } from "../../support/createTestDevice";
@@ -119,7 +119,7 @@ test("shows 300 distinct cards in 300 swipes", async () => {
 test("seeds the next pool with the saves that can no longer be undone", async () => {
   const { device } = await createDeckDevice();
 
-  const titleIds = await swipeCards(device, SWIPES_PER_POOL, "watchlist");
+  const titleIds = await swipeCards(device, MAX_USED_CARD_COUNT, "watchlist");
   const { input } = await waitUntil(() => getPoolRequests(device)[1]);
 
   expect(new Set(input.seeds.map(({ titleId }) => titleId))).toEqual(

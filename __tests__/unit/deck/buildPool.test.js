@@ -25,7 +25,7 @@ function createSources(titles, overrides) {
 }
 
 test("omits the excluded titles", () => {
-  const { cards } = buildPool(createSources([ALIEN, ALIENS]), {
+  const cards = buildPool(createSources([ALIEN, ALIENS]), {
     ...REQUEST,
     excludedTitleIds: [ALIEN.id],
   });
@@ -37,23 +37,20 @@ test.each([
   ["genre", createMovie("Shane", 1953, { genres: ["Western"] })],
   ["type", createShow("Dark")],
 ])("includes a title of another %s that is not among the most relevant", (_, title) => {
-  const { cards } = buildPool(createSources([...POPULAR_DRAMAS, title]), REQUEST);
+  const cards = buildPool(createSources([...POPULAR_DRAMAS, title]), REQUEST);
 
   expect(getNames(cards)).toContain(title.name);
 });
 
-test.each([
-  [150, false],
-  [151, true],
-])("reports whether more remain among %d similar titles", (titleCount, expected) => {
-  expect(buildPool(createSources(createCards(titleCount)), REQUEST).hasMore).toBe(expected);
+test("returns 150 of many titles of one genre", () => {
+  expect(buildPool(createSources(POPULAR_DRAMAS), REQUEST)).toHaveLength(150);
 });
 
 test("puts a seed's neighbor before more popular titles, and names the seed", () => {
   const neighborsByTitleId = new Map([[ALIEN.id, [[ALIENS.id, 1]]]]);
   const sources = createSources([...POPULAR_DRAMAS, ALIEN, ALIENS], { neighborsByTitleId });
 
-  const { cards } = buildPool(sources, {
+  const cards = buildPool(sources, {
     ...REQUEST,
     seeds: [{ titleId: ALIEN.id, kind: "favorite" }],
   });
@@ -81,5 +78,5 @@ test.each([
 ])("gives a title with %j the reason %j", (fields, expected) => {
   const title = createMovie("Heat", 1995, { genres: ["Crime", "Drama"], ...fields });
 
-  expect(buildPool(createSources([title]), REQUEST).cards[0].reason).toEqual(expected);
+  expect(buildPool(createSources([title]), REQUEST)[0].reason).toEqual(expected);
 });

@@ -3,10 +3,10 @@ import { getQuotaPeriod } from "../../../functions/common/quota.js";
 const POOL_URL_PATTERN = "**/api-getDeckPool";
 
 const DRAG_OFFSETS = {
-  save: { x: 105, y: 10 },
-  skip: { x: -105, y: 10 },
-  favorite: { x: 0, y: -105 },
-  watched: { x: 0, y: 105 },
+  save: { x: 125, y: 10 },
+  skip: { x: -125, y: 10 },
+  favorite: { x: 0, y: -125 },
+  watched: { x: 0, y: 125 },
 };
 
 function setSwipeCount({ context, user }, count) {
@@ -24,7 +24,7 @@ export const scenes = {
       await capture("discover");
 
       const { width, height } = page.viewportSize();
-      const moveMouse = ({ x, y }) => page.mouse.move(width / 2 + x, height / 2 + y, { steps: 8 });
+      const moveMouse = ({ x, y }) => page.mouse.move(width / 2 + x, height / 2 + y, { steps: 30 });
       await moveMouse({ x: 0, y: 0 });
       await page.mouse.down();
       for (const [name, offset] of Object.entries(DRAG_OFFSETS)) {
