@@ -21,8 +21,8 @@ export function usePushMessages() {
   useEffect(
     () =>
       push.onMessage(({ title, data, isOpened }) => {
-        const { name, params } = getNotificationRoute(data);
-        const openScreen = () => navigation.navigate(name, params);
+        const { name, params } = getNotificationRoute(data) ?? { name: "Inbox" };
+        const openScreen = () => navigation.push(name, params);
         if (isOpened) {
           openScreen();
         } else {

@@ -1,18 +1,20 @@
 import { differenceInCalendarDays } from "date-fns";
 
-/** Returns the route that a notification, or the data of its push, opens. */
+/**
+ * Returns the route for a notification or the data of its push, or null for an invite to something
+ * that the user cannot read: a list before accepting, or anything after declining.
+ */
 export function getNotificationRoute({ type, status, actorId, activityId, listId, pollId }) {
-  if (pollId) {
-    return { name: "PollDetail", params: { pollId } };
+  switch (type) {
+    case "follow":
+      return { name: "FriendProfile", params: { userId: actorId } };
+    case "comment":
+      return { name: "Thread", params: { activityId } };
+    case "listInvite":
+      return status === "accepted" ? { name: "ListDetail", params: { listId } } : null;
+    default:
+      return status === "declined" ? null : { name: "PollDetail", params: { pollId } };
   }
-  if (type === "comment") {
-    return { name: "Thread", params: { activityId } };
-  }
-  if (type === "follow") {
-    return { name: "FriendProfile", params: { userId: actorId } };
-  }
-  // An invitee cannot read a list before accepting, which they do in the inbox.
-  return status === "accepted" ? { name: "ListDetail", params: { listId } } : { name: "Inbox" };
 }
 
 function getSectionName(at, now) {

@@ -58,12 +58,9 @@ export function NotificationCard({ notification, isNew }) {
   const { lead, rest, detail } = getTexts(notification, t);
 
   function openNotification() {
-    const { name, params } = getNotificationRoute(notification);
-    if (name === "Inbox") {
-      navigation.navigate("FriendProfile", { userId: actor.id });
-    } else {
-      navigation.navigate(name, params);
-    }
+    const senderRoute = { name: "FriendProfile", params: { userId: notification.actorId } };
+    const { name, params } = getNotificationRoute(notification) ?? senderRoute;
+    navigation.navigate(name, params);
   }
 
   return (

@@ -1,6 +1,7 @@
 import { AppError } from "@backrow/domain/errors";
 import { getCommentPath } from "@backrow/domain/social";
 import { uniq, without } from "es-toolkit";
+import { GrpcStatus } from "firebase-admin/firestore";
 import { deleteQueryResults, readDocument } from "../common/documents.js";
 import { notifyUsers } from "./notify.js";
 
@@ -8,14 +9,17 @@ import { notifyUsers } from "./notify.js";
 const PRECEDING_COMMENT_COUNT = 10;
 
 /** Counts the comments instead of incrementing, so a repeated delivery changes nothing. */
-function updateCommentCount(firestore, activityId) {
-  return firestore.runTransaction(async (transaction) => {
-    const event = await transaction.get(firestore.doc(`activity/${activityId}`));
-    if (event.exists) {
-      const comments = await transaction.get(event.ref.collection("comments").count());
-      transaction.update(event.ref, { commentCount: comments.data().count });
-    }
-  });
+async function updateCommentCount(firestore, activityId) {
+  const eventRef = firestore.doc(`activity/${activityId}`);
+  try {
+    await firestore.runTransaction(async (transaction) => {
+      const comments = await transaction.get(eventRef.collection("comments").count());
+      // Reading the event first would make the triggers of simultaneous comments contend for it.
+      transaction.update(eventRef, { commentCount: comments.data().count });
+    });
+  } catch (error) {
+    if (error.code !== GrpcStatus.NOT_FOUND) throw error;
+  }
 }
 
 async function notifyThread(context, event, comment) {

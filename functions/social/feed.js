@@ -9,17 +9,17 @@ function setFeedCopy(transaction, userId, event) {
 
 /** Deletes the feed copies that match query, and stops if the document at sourceRef exists again. */
 export async function deleteFeedCopies(query, sourceRef) {
-  let deletedCount;
-  do {
-    deletedCount = await query.firestore.runTransaction(async (transaction) => {
+  let hasMore = true;
+  while (hasMore) {
+    const copies = await query.select().limit(MAX_BATCH_SIZE).get();
+    hasMore = await query.firestore.runTransaction(async (transaction) => {
       if ((await transaction.get(sourceRef)).exists) {
-        return 0;
+        return false;
       }
-      const copies = await transaction.get(query.select().limit(MAX_BATCH_SIZE));
       copies.forEach((copy) => transaction.delete(copy.ref));
-      return copies.size;
+      return copies.size === MAX_BATCH_SIZE;
     });
-  } while (deletedCount === MAX_BATCH_SIZE);
+  }
 }
 
 /**

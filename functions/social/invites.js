@@ -12,8 +12,8 @@ export async function filterInvitableIds(transaction, { firestore }, { fromId, t
     toIds.map((toId) => readRelationship(transaction, firestore, fromId, toId)),
   );
   return toIds.filter((toId, index) => {
-    const { canInteract, isFollowing, isFollowed } = relationships[index];
-    return canInteract && (isFollowing || isFollowed);
+    const { canInteract, follow, reverseFollow } = relationships[index];
+    return canInteract && (follow || reverseFollow);
   });
 }
 

@@ -1,7 +1,7 @@
 import { AppError } from "@backrow/domain/errors";
 import { getListPath } from "@backrow/domain/paths";
 import { MAX_LIST_MEMBER_COUNT, getInviteId } from "@backrow/domain/social";
-import { difference, uniq } from "es-toolkit";
+import { difference, union, uniq } from "es-toolkit";
 import { FieldValue } from "firebase-admin/firestore";
 import { getDocument } from "../common/documents.js";
 import { createInvites } from "./invites.js";
@@ -21,20 +21,18 @@ function assertCanShareList(list, listId, userId) {
 /** Invites toIds to the caller's collaborative list. Members and pending invitees are skipped. */
 export async function inviteToList(context, { userId, input: { listId, toIds } }) {
   const { firestore } = context;
+  const pendingInvites = await firestore
+    .collection("invites")
+    .where("listId", "==", listId)
+    .where("status", "==", "pending")
+    .get();
+  const inviteeIds = pendingInvites.docs.map((invite) => invite.get("toId"));
+
   await firestore.runTransaction(async (transaction) => {
     const list = getDocument(await transaction.get(firestore.doc(getListPath(listId))));
     assertCanShareList(list, listId, userId);
 
-    const pendingInvites = await transaction.get(
-      firestore
-        .collection("invites")
-        .where("listId", "==", listId)
-        .where("status", "==", "pending"),
-    );
-    const existingIds = [
-      ...list.memberIds,
-      ...pendingInvites.docs.map((invite) => invite.get("toId")),
-    ];
+    const existingIds = union(list.memberIds, inviteeIds);
     const newIds = difference(uniq(toIds), existingIds);
     // Pending invites count as members, so that each of them can still be accepted.
     const memberCount = existingIds.length + newIds.length;

@@ -18,7 +18,7 @@ async function readSender(transaction, firestore, recipientId, actorId) {
   }
   return {
     actor: getUserSummary(getDocument(profile)),
-    isFollowingActor: relationship.isFollowing,
+    isFollowingActor: Boolean(relationship.follow),
   };
 }
 

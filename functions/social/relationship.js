@@ -1,6 +1,6 @@
 import { getBlockPath, getFollowPath } from "@backrow/domain/social";
 
-/** Reads how userId relates to otherId. isFollowing means that userId follows otherId. */
+/** Reads how userId relates to otherId. `follow` is userId's follow of otherId, if any. */
 export async function readRelationship(transaction, firestore, userId, otherId) {
   const paths = [
     `users/${userId}`,
@@ -15,7 +15,7 @@ export async function readRelationship(transaction, firestore, userId, otherId) 
   );
   return {
     canInteract: user.exists && otherUser.exists && !block.exists && !reverseBlock.exists,
-    isFollowing: follow.exists,
-    isFollowed: reverseFollow.exists,
+    follow: follow.data(),
+    reverseFollow: reverseFollow.data(),
   };
 }

@@ -1,4 +1,5 @@
 import { waitUntil } from "../../support";
+import { HEAT_ID, applyMutations, createCustomList } from "../../support/library.js";
 import { createSocialFixtures } from "../../support/social.js";
 
 const {
@@ -61,4 +62,15 @@ test("blocking a follower empties their feed", async () => {
   await addBlock(actor, follower);
 
   await waitUntil(async () => !(await readFeedCopy()));
+});
+
+test("making a list private removes its events from a follower's feed", async () => {
+  const listId = await createCustomList(actor, { visibility: "public", titleIds: [HEAT_ID] });
+  const hasListEvent = async () =>
+    (await readFeed(follower)).some((copy) => copy.listId === listId);
+  await waitUntil(hasListEvent);
+
+  await applyMutations(actor, [{ type: "updateList", listId, visibility: "private" }]);
+
+  await waitUntil(async () => !(await hasListEvent()));
 });
