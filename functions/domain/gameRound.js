@@ -68,6 +68,6 @@ export function applyTap(previousRound, tap) {
     score: Math.max(0, round.score + points),
     combo,
     maxCombo: Math.max(round.maxCombo, combo),
-    hits: [...round.hits, { poster, points, top: getPosterTop(poster, tap.elapsedMs) }],
+    hits: [...round.hits, { poster, points, elapsedMs: tap.elapsedMs }],
   };
 }

@@ -1,5 +1,7 @@
 import { range, sortBy } from "es-toolkit";
+import { createRandom } from "./random.js";
 
+export const COUNTDOWN_DURATION_MS = 3000;
 export const GAME_DURATION_MS = 20_000;
 export const LANE_COUNT = 4;
 
@@ -17,16 +19,6 @@ const LAST_START_MS = GAME_DURATION_MS - LAST_FALL_DURATION_MS;
 
 /** The interval between posters shrinks from (1 + this) to (1 - this) times its mean. */
 const ACCELERATION = 0.4;
-
-/** Returns a generator of numbers in [0, 1). Integer arithmetic makes it equal on every engine. */
-function createRandom(seed) {
-  const advance = (value) => (Math.imul(value, 1664525) + 1013904223) >>> 0;
-  let state = [...seed].reduce((hash, character) => advance(hash ^ character.charCodeAt(0)), 0);
-  return () => {
-    state = advance(state);
-    return state / 2 ** 32;
-  };
-}
 
 function createKinds(getRandom) {
   const kinds = Object.entries(POSTER_COUNTS).flatMap(([kind, count]) => Array(count).fill(kind));

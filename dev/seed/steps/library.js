@@ -88,16 +88,14 @@ async function seedSharedList(context, users) {
 }
 
 export async function seedLibrary(context, { users }) {
-  await Promise.all(
-    Object.entries(DEMO_LIBRARIES).map(async ([username, library], userIndex) => {
-      const userId = users[username].uid;
-      for (const mutation of buildMutations(userId, library, context.getNow())) {
-        await applyInPast(context, userId, {
-          ...mutation,
-          ageHours: mutation.ageHours + 2.5 * userIndex,
-        });
-      }
-    }),
-  );
+  for (const [userIndex, [username, library]] of Object.entries(DEMO_LIBRARIES).entries()) {
+    const userId = users[username].uid;
+    for (const mutation of buildMutations(userId, library, context.getNow())) {
+      await applyInPast(context, userId, {
+        ...mutation,
+        ageHours: mutation.ageHours + 2.5 * userIndex,
+      });
+    }
+  }
   await seedSharedList(context, users);
 }

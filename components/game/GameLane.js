@@ -1,0 +1,39 @@
+import { useMemo } from "react";
+import { StyleSheet, View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { scheduleOnRN } from "react-native-worklets";
+import { FallingPoster } from "./FallingPoster";
+import { ScorePopup } from "./ScorePopup";
+
+const MAX_POPUP_COUNT = 5;
+
+/** The UI thread times the touch, so a busy JavaScript thread cannot turn a hit into a miss. */
+function createTapGesture(lane, scale, onTap) {
+  return Gesture.Tap()
+    .withTestId(`lane-${lane}`)
+    .onBegin(({ y }) => scheduleOnRN(onTap, { lane, y: y / scale, at: Date.now() }));
+}
+
+/** Each lane has its own gesture, so two thumbs work at once. */
+export function GameLane({ lane, round, elapsedMs, scale, onTap }) {
+  const tapGesture = useMemo(() => createTapGesture(lane, scale, onTap), [lane, onTap, scale]);
+  const posters = round.posters.filter((poster) => poster.lane === lane);
+  const hits = round.hits.slice(-MAX_POPUP_COUNT).filter((hit) => hit.poster.lane === lane);
+
+  return (
+    <GestureDetector gesture={tapGesture}>
+      <View collapsable={false} style={styles.lane}>
+        {posters.map((poster) => (
+          <FallingPoster key={poster.index} poster={poster} elapsedMs={elapsedMs} scale={scale} />
+        ))}
+        {hits.map((hit) => (
+          <ScorePopup key={hit.poster.index} hit={hit} elapsedMs={elapsedMs} scale={scale} />
+        ))}
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  lane: { flex: 1, alignItems: "center" },
+});

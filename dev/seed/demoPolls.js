@@ -1,0 +1,90 @@
+/**
+ * Users and titles are given by name. The first of `group` hosts. A response is
+ * `[username, title name, score]`; with a username alone, that user only joins.
+ */
+export const DEMO_POLLS = [
+  {
+    pollId: "demo-no-winner",
+    mode: "vote",
+    question: "Anyone up for a classic?",
+    ageHours: 16 * 24,
+    durationHours: 1,
+    group: ["amara", "maya"],
+    candidates: ["Casablanca", "Rear Window"],
+    responses: [["maya"]],
+  },
+  {
+    pollId: "demo-closed-game",
+    mode: "game",
+    question: "Winner picks, loser brings popcorn",
+    ageHours: 9 * 24,
+    durationHours: 1,
+    group: ["jonas", "maya", "theo", "priya", "amara"],
+    responses: [
+      ["jonas", "The Thing", 288],
+      ["maya", "Knives Out", 412],
+      ["theo", "Goodfellas", 356],
+      ["priya", "Coco", 174],
+      ["amara", "12 Angry Men"],
+    ],
+  },
+  {
+    pollId: "demo-closed-vote",
+    mode: "vote",
+    question: "Something huge for the new projector?",
+    ageHours: 28,
+    durationHours: 1,
+    group: ["theo", "maya", "priya", "jonas", "amara"],
+    candidates: ["Interstellar", "Dune: Part Two", "Jurassic Park"],
+    responses: [
+      ["theo", "Dune: Part Two"],
+      ["maya", "Dune: Part Two"],
+      ["priya", "Jurassic Park"],
+      ["jonas", "Interstellar"],
+      ["amara", "Dune: Part Two"],
+    ],
+  },
+  {
+    pollId: "demo-hosted-vote",
+    mode: "vote",
+    question: "Lazy Sunday matinee",
+    ageHours: 6,
+    durationHours: 72,
+    group: ["maya", "priya", "amara"],
+    candidates: ["The Grand Budapest Hotel", "Ratatouille", "Amélie"],
+    responses: [
+      ["maya", "The Grand Budapest Hotel"],
+      ["priya", "Ratatouille"],
+      ["amara", "The Grand Budapest Hotel"],
+    ],
+  },
+  {
+    pollId: "demo-open-game",
+    mode: "game",
+    question: "High score picks Saturday's movie",
+    ageHours: 2,
+    durationHours: 24,
+    group: ["priya", "maya", "theo", "jonas"],
+    responses: [
+      ["priya", "La La Land", 236],
+      ["theo", "Heat", 304],
+      ["jonas", "The Shining", 188],
+    ],
+  },
+  {
+    pollId: "demo-open-vote",
+    mode: "vote",
+    question: "What are we watching tonight?",
+    ageHours: 0.25,
+    durationHours: 3,
+    group: ["theo", "maya", "priya", "jonas", "amara", "luis"],
+    candidates: ["Whiplash", "The Prestige", "Inception", "Zodiac"],
+    responses: [
+      ["theo", "The Prestige"],
+      ["priya", "The Prestige"],
+      ["jonas", "Zodiac"],
+      ["amara", "Whiplash"],
+      ["maya"],
+    ],
+  },
+];

@@ -1,0 +1,84 @@
+import { maxBy } from "es-toolkit";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Button } from "../../components/common/Button";
+import { EmptyState } from "../../components/common/EmptyState";
+import { Header } from "../../components/common/Header";
+import { OfflineBar } from "../../components/common/OfflineBar";
+import { Screen } from "../../components/common/Screen";
+import { SegmentedControl } from "../../components/common/SegmentedControl";
+import { SkeletonRows } from "../../components/common/Skeleton";
+import { VirtualList } from "../../components/common/VirtualList";
+import { PollCard } from "../../components/polls/PollCard";
+import { SameGroupCard } from "../../components/polls/SameGroupCard";
+import { usePolls } from "../../hooks/usePolls";
+import { useQuota } from "../../hooks/useQuota";
+import { spacing } from "../../theme";
+
+export function PollsScreen({ navigation }) {
+  const { t } = useTranslation("polls");
+  const { remainingCount } = useQuota("polls");
+  const [state, setState] = useState("open");
+  const pages = { open: usePolls("open"), closed: usePolls("closed") };
+  const page = pages[state];
+  const latestPoll = maxBy(
+    [...pages.open.polls, ...pages.closed.polls].filter((poll) => poll.participants.length > 1),
+    (poll) => poll.createdAt,
+  );
+  const subtitle = Number.isFinite(remainingCount)
+    ? t("list.quota", { count: remainingCount })
+    : t("list.unlimited");
+
+  return (
+    <Screen
+      hasGutter={false}
+      header={<Header hasBackButton title={t("title")} subtitle={subtitle} />}
+      footer={
+        <Button
+          icon="add"
+          label={t("list.newPoll")}
+          onPress={() => navigation.navigate("CreatePoll")}
+        />
+      }
+    >
+      <VirtualList
+        data={page.polls}
+        keyExtractor={(poll) => poll.id}
+        renderItem={({ item }) => <PollCard poll={item} />}
+        isLoading={page.isLoading}
+        isLoadingMore={page.isLoadingMore}
+        error={page.error}
+        onRetry={page.refetch}
+        onEndReached={page.loadMore}
+        skeleton={<SkeletonRows variant="card" count={3} />}
+        header={
+          <View style={styles.header}>
+            <OfflineBar message={t("offline")} />
+            {latestPoll && <SameGroupCard poll={latestPoll} />}
+            <SegmentedControl
+              value={state}
+              onChange={setState}
+              options={[
+                { value: "open", label: t("list.open"), icon: "time-outline" },
+                { value: "closed", label: t("list.closed"), icon: "trophy-outline" },
+              ]}
+            />
+          </View>
+        }
+        emptyState={
+          <EmptyState
+            icon={state === "open" ? "moon-outline" : "trophy-outline"}
+            color="pro"
+            title={t(`list.empty.${state}.title`)}
+            message={t(`list.empty.${state}.message`)}
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.md },
+});
