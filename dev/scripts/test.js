@@ -37,8 +37,8 @@ runCommand(async () => {
     await startEmulators({ isSerial: true });
     // Imported late: a run without emulators does not pay for loading the server code.
     const { createDevContext } = await import("../functions/createDevContext.js");
-    const { runSeedSteps } = await import("../seed/runSeedSteps.js");
-    await runSeedSteps(createDevContext(), ["catalog"]);
+    const { seedCatalog } = await import("../seed/steps/catalog.js");
+    await seedCatalog(createDevContext());
   }
   return startPackageScript(JEST, jestArgs).exitCodePromise;
 });

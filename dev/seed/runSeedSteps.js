@@ -1,16 +1,15 @@
-import { existsSync } from "node:fs";
-import { upperFirst } from "es-toolkit";
 import { DEMO_USERS } from "./demoUsers.js";
+import { seedCatalog } from "./steps/catalog.js";
+import { seedLibrary } from "./steps/library.js";
+import { seedNeighbors } from "./steps/neighbors.js";
+import { seedPolls } from "./steps/polls.js";
+import { seedSocial } from "./steps/social.js";
+import { seedUsers } from "./steps/users.js";
 
-const STEP_NAMES = ["catalog", "users", "library", "social", "polls", "neighbors"];
+const SEED_STEPS = [seedCatalog, seedUsers, seedLibrary, seedSocial, seedPolls, seedNeighbors];
 
-/** Runs `seed<Name>(context, { users })` of each steps/<name>.js, in order. */
-export async function runSeedSteps(context, stepNames = STEP_NAMES) {
-  for (const stepName of stepNames) {
-    const stepUrl = new URL(`steps/${stepName}.js`, import.meta.url);
-    if (existsSync(stepUrl)) {
-      const step = await import(stepUrl);
-      await step[`seed${upperFirst(stepName)}`](context, { users: DEMO_USERS });
-    }
+export async function runSeedSteps(context) {
+  for (const runStep of SEED_STEPS) {
+    await runStep(context, { users: DEMO_USERS });
   }
 }
