@@ -1,6 +1,7 @@
 import { subscribeToAvailability, subscribeToTitle } from "../services/catalog";
+import { readTitleSummary } from "../services/library/titleSummary";
 import { api } from "./api";
-import { createLiveQuery } from "./liveQuery";
+import { createLibraryQuery, createLiveQuery } from "./liveQuery";
 
 export const catalogApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -9,6 +10,13 @@ export const catalogApi = api.injectEndpoints({
         subscribe: ({ firebase }, titleId, onData, onError) =>
           subscribeToTitle(firebase, titleId, onData, onError),
         getCacheKey: (titleId) => `title/${titleId}`,
+      }),
+    ),
+    getLibraryTitle: build.query(
+      createLibraryQuery({
+        // Read once, so that an open screen keeps its title after the user removes it from the library.
+        collectionIds: [],
+        read: ({ database }, titleId) => readTitleSummary(database, titleId),
       }),
     ),
     getAvailability: build.query(
@@ -21,4 +29,4 @@ export const catalogApi = api.injectEndpoints({
   }),
 });
 
-export const { useGetAvailabilityQuery, useGetTitleQuery } = catalogApi;
+export const { useGetAvailabilityQuery, useGetLibraryTitleQuery, useGetTitleQuery } = catalogApi;

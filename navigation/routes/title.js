@@ -1,2 +1,7 @@
-// Skeleton; owner: library
-export const titleRoutes = [];
+import { ReviewEditorScreen } from "../../screens/title/ReviewEditorScreen";
+import { TitleDetailScreen } from "../../screens/title/TitleDetailScreen";
+
+export const titleRoutes = [
+  { name: "TitleDetail", component: TitleDetailScreen, path: "title/:titleId" },
+  { name: "ReviewEditor", component: ReviewEditorScreen },
+];

@@ -1,0 +1,37 @@
+import { View } from "react-native";
+import { createStyles, spacing } from "../../theme";
+import { Card } from "../common/Card";
+import { IconTile } from "../common/IconTile";
+import { Text } from "../common/Text";
+
+/** Shows facts, each `{ icon, color, value, label }`, in equal columns. */
+export function FactCard({ facts }) {
+  const styles = useStyles();
+  return (
+    <Card style={styles.card}>
+      {facts.map(({ icon, color, value, label }, index) => (
+        <View
+          key={label}
+          accessible
+          accessibilityLabel={`${label}: ${value}`}
+          style={[styles.fact, index > 0 && styles.divider]}
+        >
+          <IconTile icon={icon} color={color} size={30} style={styles.icon} />
+          <Text variant="bodyStrong" weight="extraBold" align="center">
+            {value}
+          </Text>
+          <Text variant="caption" weight="medium" color="textSecondary" align="center">
+            {label}
+          </Text>
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  card: { flexDirection: "row", paddingHorizontal: 0, paddingVertical: 14 },
+  fact: { flex: 1, alignItems: "center" },
+  divider: { borderLeftWidth: 1, borderLeftColor: colors.border },
+  icon: { marginBottom: spacing.sm },
+}));

@@ -1,0 +1,16 @@
+import { useTranslation } from "react-i18next";
+import { useTitleStatus } from "../../hooks/useTitleStatus";
+import { OwnReviewCard } from "../reviews/OwnReviewCard";
+import { Section } from "./Section";
+
+export function OwnReview({ titleId }) {
+  const { t } = useTranslation("title");
+  const { review } = useTitleStatus(titleId);
+  if (!review) return null;
+
+  return (
+    <Section title={t("review.own")}>
+      <OwnReviewCard review={review} />
+    </Section>
+  );
+}
