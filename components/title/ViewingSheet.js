@@ -21,7 +21,7 @@ function DraftSheet({ isVisible, onClose, draft, onChangeDraft }) {
       return;
     }
     if (entries.some((other) => other.isDateExact && other.watchedAt === watchedAt)) {
-      onChangeDraft({ ...draft, error: t("viewings.duplicate") });
+      onChangeDraft({ ...draft, error: t("sync:errors.entry-exists") });
       return;
     }
     await (entry

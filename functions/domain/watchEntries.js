@@ -11,3 +11,8 @@ export function getCalendarDate(date) {
 export function buildWatchEntry({ userId, title, watchedAt, isDateExact, source, createdAt }) {
   return { userId, titleId: title.id, title, watchedAt, isDateExact, source, createdAt };
 }
+
+/** Returns the YYYY-MM in which an entry counts, or null when its date is not exact. */
+export function getEntryMonth({ watchedAt, isDateExact }) {
+  return isDateExact ? watchedAt.slice(0, 7) : null;
+}

@@ -33,10 +33,20 @@ export const MIGRATIONS = [
     list_id TEXT AS (data ->> 'listId') STORED,
     sort_key AS (
       coalesce(data ->> 'position', data ->> 'watchedAt', data ->> 'createdAt', data ->> 'at')
-    ) STORED
+    ) STORED,
+    -- Stored so that the diary and the statistics parse no JSON for the rows that they only count.
+    created_at INTEGER AS (data ->> 'createdAt') STORED,
+    is_date_exact INTEGER AS (data ->> 'isDateExact') STORED,
+    stars REAL AS (data ->> 'stars') STORED,
+    title_type TEXT AS (data ->> '$.title.type') STORED,
+    runtime_minutes INTEGER AS (data ->> '$.title.runtimeMinutes') STORED,
+    genres TEXT AS (data -> '$.title.genres') STORED
   );
   CREATE INDEX documents_by_order ON documents (collection, list_id, sort_key, title_id);
   CREATE INDEX documents_by_title ON documents (title_id, collection, list_id, sort_key);
+  CREATE INDEX documents_by_diary_order
+    ON documents (collection, list_id, is_date_exact, sort_key, created_at)
+    WHERE collection = 'watchEntries';
 
   CREATE VIEW lists AS
     SELECT data, sort_key AS created_at FROM documents
@@ -47,7 +57,7 @@ export const MIGRATIONS = [
     WHERE collection = 'items' AND sort_key IS NOT NULL;
 
   CREATE VIEW reviews AS
-    SELECT data, title_id, search_name, sort_key AS created_at FROM documents
+    SELECT data, title_id, search_name, stars, sort_key AS created_at FROM documents
     WHERE collection = 'reviews' AND list_id IS NULL AND sort_key IS NOT NULL;
 
   CREATE VIEW swipes AS
@@ -55,14 +65,16 @@ export const MIGRATIONS = [
     WHERE collection = 'swipes' AND list_id IS NULL AND sort_key IS NOT NULL;
 
   CREATE VIEW watch_entries AS
-    SELECT data, title_id, search_name, sort_key AS watched_at FROM documents
+    SELECT data, title_id, search_name, sort_key AS watched_at, is_date_exact, created_at,
+      title_type, runtime_minutes, genres
+    FROM documents
     WHERE collection = 'watchEntries' AND list_id IS NULL AND sort_key IS NOT NULL;
 
   -- An entry without an exact date is neither shown nor counted once its title has an exact one.
   CREATE VIEW diary_entries AS
     SELECT * FROM watch_entries AS entry
-    WHERE data ->> 'isDateExact' OR NOT EXISTS (
-      SELECT 1 FROM watch_entries WHERE title_id = entry.title_id AND data ->> 'isDateExact'
+    WHERE is_date_exact OR NOT EXISTS (
+      SELECT 1 FROM watch_entries WHERE title_id = entry.title_id AND is_date_exact
     );
   `,
 ];

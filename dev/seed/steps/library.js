@@ -7,7 +7,7 @@ import { DEMO_LIBRARIES, DEMO_SHARED_LIST } from "../demoLibraries.js";
 
 /** Spreads a history over about a year, densest in the latest weeks. */
 function getViewingAgeHours(index) {
-  return 1 + 30 * index + 18 * index ** 2;
+  return 1 + 44 * index + 4 * index ** 2;
 }
 
 /** Returns a library's mutations, each with the title's name and its age in hours. */
@@ -95,6 +95,11 @@ export async function seedLibrary(context, { users }) {
         ...mutation,
         ageHours: mutation.ageHours + 2.5 * userIndex,
       });
+    }
+    if (library.genreWeights) {
+      await context.firestore
+        .doc(`tasteProfiles/${userId}`)
+        .update({ genreWeights: library.genreWeights });
     }
   }
   await seedSharedList(context, users);
