@@ -181,6 +181,8 @@ service cloud.firestore {
         return hasExactKeys(['reporterId', 'targetType', 'targetId', 'targetUserId', 'reason', 'createdAt'])
           && report.targetType in ['user', 'review', 'comment', 'list']
           && isText(report.targetId, 500)
+          && report.targetId.matches(report.targetType == 'comment'
+            ? '[A-Za-z0-9][A-Za-z0-9_:-]*/comments/[A-Za-z0-9-]+' : '[A-Za-z0-9][A-Za-z0-9_:-]*')
           && hasAccount(report.targetUserId)
           && report.reason in ['spam', 'harassment', 'inappropriate', 'spoiler', 'other']
           && report.createdAt == request.time;
@@ -196,6 +198,7 @@ service cloud.firestore {
       match /comments/{commentId} {
         function isValidComment(comment) {
           return hasExactKeys(['activityId', 'authorId', 'text', 'at'])
+            && commentId.matches('[A-Za-z0-9][A-Za-z0-9-]{0,63}')
             && comment.activityId == activityId
             && isText(comment.text, 500)
             && comment.at == request.time

@@ -1,9 +1,8 @@
+import { UNDO_WINDOW_MS } from "@backrow/domain/mutations/schema";
 import { useTranslation } from "react-i18next";
 import { useDispatch } from "react-redux";
 import { showErrorToast, showToast } from "../components/common/toast";
-import { addTitleToList, removeTitleFromList } from "../store/listEdits";
-
-const UNDO_DURATION_MS = 5000;
+import { addTitleToList, removeTitleFromList, undoRemoval } from "../store/listEdits";
 
 export function useListEditing(list) {
   const { t } = useTranslation("lists");
@@ -13,18 +12,24 @@ export function useListEditing(list) {
     dispatch(addTitleToList(list, title)).catch(showErrorToast);
   }
 
-  function removeItem(item) {
-    function offerUndo(restoreItem) {
-      showToast({
-        icon: "trash",
-        message: t("detail.removed", { name: item.title.name }),
-        actionLabel: t("common:undo"),
-        onAction: () => restoreItem().catch(showErrorToast),
-        durationMs: UNDO_DURATION_MS,
-      });
+  async function restoreTitle(mutationIds) {
+    if (!(await dispatch(undoRemoval(mutationIds)))) {
+      showToast({ status: "error", message: t("detail.undoExpired") });
     }
-    dispatch(removeTitleFromList(list, item)).then(offerUndo, showErrorToast);
   }
 
-  return { addTitle, removeItem };
+  function removeTitle(title) {
+    function offerUndo(mutationIds) {
+      showToast({
+        icon: "trash",
+        message: t("detail.removed", { name: title.name }),
+        actionLabel: t("common:undo"),
+        onAction: () => restoreTitle(mutationIds).catch(showErrorToast),
+        durationMs: UNDO_WINDOW_MS,
+      });
+    }
+    dispatch(removeTitleFromList(list, title.id)).then(offerUndo, showErrorToast);
+  }
+
+  return { addTitle, removeTitle };
 }

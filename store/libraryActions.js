@@ -14,6 +14,7 @@ export function swipeTitle({ title, action }) {
     title,
     action,
     localDate: getCalendarDate(Date.now()),
+    isUndoable: true,
   });
 }
 
@@ -52,8 +53,8 @@ export function addListItem({ listId, title, position }) {
   return queueMutation({ type: "addListItem", listId, title, position });
 }
 
-export function removeListItem({ listId, titleId }) {
-  return queueMutation({ type: "removeListItem", listId, titleId });
+export function removeListItem({ listId, titleId, isUndoable }) {
+  return queueMutation({ type: "removeListItem", listId, titleId, isUndoable });
 }
 
 /** moves is an array of `{ titleId, position }`. */
@@ -79,8 +80,8 @@ export function moveWatchEntry({ titleId, watchedAt, newWatchedAt }) {
   return queueMutation({ type: "moveWatchEntry", titleId, watchedAt, newWatchedAt });
 }
 
-export function deleteWatchEntry({ titleId, watchedAt }) {
-  return queueMutation({ type: "deleteWatchEntry", titleId, watchedAt });
+export function deleteWatchEntry({ titleId, watchedAt, isUndoable }) {
+  return queueMutation({ type: "deleteWatchEntry", titleId, watchedAt, isUndoable });
 }
 
 export function saveReview({ title, stars, text, hasSpoiler }) {

@@ -10,6 +10,7 @@ import {
   moveListItems,
   removeListItem,
 } from "./libraryActions";
+import { undoMutation } from "./outboxSlice";
 
 /** Adding to the Watched list means "seen at some time", as a down swipe does. */
 export function addTitleToList(list, title) {
@@ -18,16 +19,27 @@ export function addTitleToList(list, title) {
     : addListItem({ listId: list.id, title });
 }
 
-/** Removes a row from any of the user's lists, and resolves with a function that restores it. */
-export function removeTitleFromList(list, { title, position }) {
+/**
+ * Removes a title from any of the user's lists, and resolves with the ids that undoRemoval takes.
+ * An undone removal is never sent, so the item keeps its author, its event and the event's comments.
+ */
+export function removeTitleFromList(list, titleId) {
   return async (dispatch, getState, { database }) => {
-    if (list.kind === "watched") {
-      const entries = await readWatchEntries(database, title.id);
-      await Promise.all(entries.map((entry) => dispatch(deleteWatchEntry(entry))));
-      return () => Promise.all(entries.map((entry) => dispatch(addWatchEntry(entry))));
+    if (list.kind !== "watched") {
+      return [await dispatch(removeListItem({ listId: list.id, titleId, isUndoable: true }))];
     }
-    await dispatch(removeListItem({ listId: list.id, titleId: title.id }));
-    return () => dispatch(addListItem({ listId: list.id, title, position }));
+    const entries = await readWatchEntries(database, titleId);
+    return Promise.all(
+      entries.map((entry) => dispatch(deleteWatchEntry({ ...entry, isUndoable: true }))),
+    );
+  };
+}
+
+/** Resolves with false when the undo window has passed. */
+export function undoRemoval(mutationIds) {
+  return async (dispatch) => {
+    const results = await Promise.all(mutationIds.map((id) => dispatch(undoMutation(id))));
+    return results.every(Boolean);
   };
 }
 

@@ -1,9 +1,9 @@
 import { callFunction } from "../services/callFunction";
-import { readListItems } from "../services/library/lists";
+import { readListItems, readListTitleIds } from "../services/library/lists";
 import { mirrorListItems } from "../services/library/mirrors";
 import { createPublicListQuery, subscribeToList } from "../services/lists";
 import { api } from "./api";
-import { createLiveQuery } from "./liveQuery";
+import { createLibraryQuery, createLiveQuery } from "./liveQuery";
 import { createPagedQuery } from "./pagedQuery";
 
 const SHUFFLED_TITLE_COUNT = 50;
@@ -19,6 +19,12 @@ const listsApi = api.injectEndpoints({
     getPublicListRows: build.query(
       createPagedQuery({
         createQuery: ({ firebase }, list) => createPublicListQuery(firebase, list),
+      }),
+    ),
+    getListTitleIds: build.query(
+      createLibraryQuery({
+        collectionIds: ["items", "watchEntries"],
+        read: ({ database, userId }, listId) => readListTitleIds(database, { userId, listId }),
       }),
     ),
     // Holds true once the items are in SQLite, from which screens read them.
@@ -53,6 +59,7 @@ const listsApi = api.injectEndpoints({
 });
 
 export const {
+  useGetListTitleIdsQuery,
   useGetPublicListRowsQuery,
   useGetPublicListQuery,
   useGetStreamableTitleIdsQuery,

@@ -63,14 +63,16 @@ export const { selectIsSyncStalled, selectPendingMutations, selectRefusals } =
 
 /**
  * Queues a mutation and resolves with its id once it is stored, or rejects with an AppError. fields
- * follow mutationSchema; a mutation that embeds a title passes `title` in place of `titleId`.
+ * follow mutationSchema; a mutation that embeds a title passes `title` in place of `titleId`. With
+ * isUndoable it stays unsent for UNDO_WINDOW_MS, so that undoMutation can delete it.
  */
-export function queueMutation({ title, ...fields }) {
+export function queueMutation({ title, isUndoable = false, ...fields }) {
   return async (dispatch, getState, { database, createId }) => {
     const mutation = {
       ...parseInput(mutationSchema, title ? { ...fields, titleId: title.id } : fields),
       id: createId(),
       sequence: null,
+      isUndoable,
       createdAt: Date.now(),
       title: title && getTitleSummary(title),
     };

@@ -1,24 +1,13 @@
-import { useRef } from "react";
+import { useDeferredAction } from "../../hooks/useDeferredAction";
 import { RowGroup } from "./RowGroup";
 import { SettingsRow } from "./SettingsRow";
 import { Sheet } from "./Sheet";
 
 /** Runs the chosen action after the sheet has closed, so that the action can open another. */
 export function ActionSheet({ onClose, actions, ...sheetProps }) {
-  const chosenActionRef = useRef(null);
-
-  function chooseAction(action) {
-    chosenActionRef.current = action;
-    onClose();
-  }
-
-  function runChosenAction() {
-    chosenActionRef.current?.onPress();
-    chosenActionRef.current = null;
-  }
-
+  const { closeThenRun, onClosed } = useDeferredAction(onClose);
   return (
-    <Sheet onClose={onClose} onClosed={runChosenAction} {...sheetProps}>
+    <Sheet onClose={onClose} onClosed={onClosed} {...sheetProps}>
       <RowGroup>
         {actions.filter(Boolean).map((action) => (
           <SettingsRow
@@ -28,7 +17,7 @@ export function ActionSheet({ onClose, actions, ...sheetProps }) {
             description={action.description}
             isDestructive={action.isDestructive}
             trailing={null}
-            onPress={() => chooseAction(action)}
+            onPress={() => closeThenRun(action.onPress)}
           />
         ))}
       </RowGroup>

@@ -5,13 +5,18 @@ import { createStyles, getTint, radius, spacing } from "../../theme";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 
-export function OfflineBar({ message, style }) {
+/** hasGutter adds the margins for a screen or list that has none of its own. */
+export function OfflineBar({ message, hasGutter = false, style }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const isOnline = useIsOnline();
   if (isOnline) return null;
   return (
-    <View accessible accessibilityLiveRegion="polite" style={[styles.bar, style]}>
+    <View
+      accessible
+      accessibilityLiveRegion="polite"
+      style={[styles.bar, hasGutter && styles.gutter, style]}
+    >
       <Icon name="cloud-offline" size={16} color="warning" />
       <Text variant="small" weight="bold" color="warning">
         {t("offlineBar.title")}
@@ -33,5 +38,6 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radius.control,
     backgroundColor: getTint(colors.warning),
   },
+  gutter: { marginHorizontal: spacing.gutter, marginBottom: spacing.sm },
   message: { flex: 1 },
 }));

@@ -1,3 +1,4 @@
+import { getCommentTargetId } from "@backrow/domain/social";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -73,7 +74,11 @@ export function CommentList({ ref, event, header }) {
           isVisible={optionsSheet.isVisible}
           onClose={optionsSheet.close}
           user={selectedAuthor}
-          target={{ type: "comment", id: selectedComment.id, userId: selectedAuthor.id }}
+          target={{
+            type: "comment",
+            id: getCommentTargetId(selectedComment),
+            userId: selectedAuthor.id,
+          }}
           extraActions={[
             isEventOwner && {
               label: t("thread.delete"),

@@ -46,11 +46,17 @@ export function FriendSummary({ user, coverTitles }) {
         </Text>
         <FollowCounts userId={user.id} />
         <View style={styles.actions}>
-          {user.id !== userId && (
-            <View style={styles.action}>
+          <View style={styles.action}>
+            {user.id === userId ? (
+              <Button
+                label={t("profile:edit.title")}
+                icon="create"
+                onPress={() => navigation.navigate("EditProfile")}
+              />
+            ) : (
               <FollowButton user={user} size="regular" />
-            </View>
-          )}
+            )}
+          </View>
           <View style={styles.action}>
             <Button
               label={t("profile.activity")}

@@ -1,7 +1,6 @@
-import { createURL } from "expo-linking";
 import { useTranslation } from "react-i18next";
-import { Share } from "react-native";
 import { useAccount } from "../../hooks/useAccount";
+import { shareLink } from "../../services/linkSharing";
 import { FeatureCard } from "../common/FeatureCard";
 import { Icon } from "../common/Icon";
 import { showErrorToast } from "../common/toast";
@@ -11,10 +10,8 @@ export function ShareUsernameCard() {
   const { userId, profile } = useAccount();
 
   function shareProfile() {
-    const url = createURL(`users/${userId}`);
-    Share.share({ message: t("find.shareMessage", { username: profile.username, url }) }).catch(
-      showErrorToast,
-    );
+    const message = t("find.shareMessage", { username: profile.username });
+    shareLink(`users/${userId}`, message).catch(showErrorToast);
   }
 
   return (

@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { useDeferredAction } from "../../hooks/useDeferredAction";
 import { useDisclosure } from "../../hooks/useDisclosure";
 import { useLibraryActions } from "../../hooks/useLibraryActions";
 import { useLists } from "../../hooks/useLists";
@@ -56,24 +57,18 @@ export function AddToListSheet({ title, isVisible, onClose }) {
   const { t } = useTranslation("lists");
   const { addListItem } = useLibraryActions();
   const createSheet = useDisclosure();
+  const { closeThenRun, onClosed } = useDeferredAction(onClose);
   // Kept here because the owner can clear `title` when this sheet closes.
-  const [newListRequest, setNewListRequest] = useState({ title: null, isPending: false });
+  const [newListTitle, setNewListTitle] = useState(null);
 
   function requestNewList() {
-    setNewListRequest({ title, isPending: true });
-    onClose();
-  }
-
-  function handleClosed() {
-    if (newListRequest.isPending) {
-      setNewListRequest({ ...newListRequest, isPending: false });
-      createSheet.open();
-    }
+    setNewListTitle(title);
+    closeThenRun(createSheet.open);
   }
 
   function addToNewList(listId) {
-    const message = t("addedToNewList", { name: newListRequest.title.name });
-    addListItem({ listId, title: newListRequest.title }).then(
+    const message = t("addedToNewList", { name: newListTitle.name });
+    addListItem({ listId, title: newListTitle }).then(
       () => showToast({ status: "success", message }),
       showErrorToast,
     );
@@ -84,7 +79,7 @@ export function AddToListSheet({ title, isVisible, onClose }) {
       <Sheet
         isVisible={isVisible}
         onClose={onClose}
-        onClosed={handleClosed}
+        onClosed={onClosed}
         icon="albums"
         title={t("addToList")}
         subtitle={title?.name}
@@ -103,7 +98,7 @@ export function AddToListSheet({ title, isVisible, onClose }) {
       >
         {title && <ListOptions title={title} />}
       </Sheet>
-      {newListRequest.title && (
+      {newListTitle && (
         <CreateListSheet
           isVisible={createSheet.isVisible}
           onClose={createSheet.close}

@@ -12,7 +12,7 @@ import { ListForm } from "./ListForm";
 export function EditListSheet({ list, isVisible, onClose }) {
   const { t } = useTranslation("lists");
   const { updateList } = useLibraryActions();
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, resetField } = useForm({
     resolver: zodResolver(listFieldsSchema),
     values: { name: list.name, visibility: list.visibility },
   });
@@ -29,6 +29,8 @@ export function EditListSheet({ list, isVisible, onClose }) {
     <Sheet
       isVisible={isVisible}
       onClose={onClose}
+      // A dismissed choice must not look like the list's visibility when the sheet opens again.
+      onClosed={() => resetField("visibility")}
       icon="create"
       title={t(isSystemList ? "form.visibility" : "menu.edit")}
       subtitle={isSystemList ? list.name : undefined}

@@ -1,15 +1,16 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { useDisclosure } from "../../hooks/useDisclosure";
+import { useListEditing } from "../../hooks/useListEditing";
 import { formatTitleMeta } from "../../utils/format";
 import { ActionSheet } from "../common/ActionSheet";
 import { AddToListSheet } from "./AddToListSheet";
 
-export function ListItemMenu({ item, isVisible, onClose, onRemove }) {
+export function ListItemMenu({ list, title, isVisible, onClose }) {
   const { t } = useTranslation("lists");
   const navigation = useNavigation();
   const listPicker = useDisclosure();
-  const { title } = item;
+  const { removeTitle } = useListEditing(list);
 
   return (
     <>
@@ -30,7 +31,7 @@ export function ListItemMenu({ item, isVisible, onClose, onRemove }) {
             icon: "trash",
             label: t("detail.remove"),
             isDestructive: true,
-            onPress: () => onRemove(item),
+            onPress: () => removeTitle(title),
           },
         ]}
       />

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
-import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { useAccount } from "../../hooks/useAccount";
+import { useDeferredAction } from "../../hooks/useDeferredAction";
 import { useDisclosure } from "../../hooks/useDisclosure";
 import { useLibraryActions } from "../../hooks/useLibraryActions";
 import { ActionSheet } from "../common/ActionSheet";
@@ -19,23 +19,16 @@ export function ListMenuButton({ list }) {
   const menu = useDisclosure();
   const editSheet = useDisclosure();
   const confirmSheet = useDisclosure();
-  const isConfirmedRef = useRef(false);
+  const { closeThenRun, onClosed } = useDeferredAction(confirmSheet.close);
   const isOwner = list.ownerId === userId;
   const removal = isOwner
     ? { key: "delete", icon: "trash", removeList: deleteList }
     : { key: "leave", icon: "exit", removeList: leaveList };
 
-  function confirmRemoval() {
-    isConfirmedRef.current = true;
-    confirmSheet.close();
-  }
-
-  // Removing the list unmounts this component, so it waits until the sheet has closed.
-  function removeConfirmedList() {
-    if (isConfirmedRef.current) {
-      navigation.goBack();
-      removal.removeList({ listId: list.id }).catch(showErrorToast);
-    }
+  // Removing the list unmounts this component, so it runs after the sheet has closed.
+  function removeList() {
+    navigation.goBack();
+    removal.removeList({ listId: list.id }).catch(showErrorToast);
   }
 
   return (
@@ -64,8 +57,8 @@ export function ListMenuButton({ list }) {
       <ConfirmSheet
         isVisible={confirmSheet.isVisible}
         onClose={confirmSheet.close}
-        onClosed={removeConfirmedList}
-        onConfirm={confirmRemoval}
+        onClosed={onClosed}
+        onConfirm={() => closeThenRun(removeList)}
         icon={removal.icon}
         title={t(`${removal.key}.title`, { name: list.name })}
         message={t(`${removal.key}.message`)}

@@ -2,7 +2,6 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useDisclosure } from "../../hooks/useDisclosure";
-import { useListEditing } from "../../hooks/useListEditing";
 import { useMemberList } from "../../hooks/useMemberList";
 import { spacing } from "../../theme";
 import { Button } from "../common/Button";
@@ -12,7 +11,7 @@ import { IconButton } from "../common/IconButton";
 import { OfflineBar } from "../common/OfflineBar";
 import { Screen } from "../common/Screen";
 import { VirtualList } from "../common/VirtualList";
-import { TitlePickerSheet } from "../search/TitlePickerSheet";
+import { AddTitlesSheet } from "./AddTitlesSheet";
 import { ListHero } from "./ListHero";
 import { ListItemCell } from "./ListItemCell";
 import { ListItemMenu } from "./ListItemMenu";
@@ -27,15 +26,14 @@ import { LIST_KIND_STYLES } from "./listStyles";
 export function MemberListView({ list }) {
   const { t } = useTranslation("lists");
   const { items, authorsById, listFilter, listState, getShuffledTitles } = useMemberList(list);
-  const { addTitle, removeItem } = useListEditing(list);
   const titlePicker = useDisclosure();
   const itemMenu = useDisclosure();
-  const [menuItem, setMenuItem] = useState(null);
+  const [menuTitle, setMenuTitle] = useState(null);
   const [isGrid, setIsGrid] = useState(list.kind === "watched" || list.kind === "favorites");
   const hasTitles = items.length > 0 || list.itemCount > 0 || listFilter.isFiltered;
 
   function openItemMenu(item) {
-    setMenuItem(item);
+    setMenuTitle(item.title);
     itemMenu.open();
   }
 
@@ -97,7 +95,7 @@ export function MemberListView({ list }) {
 
   return (
     <Screen header={<Header hasBackButton actions={actions} />} hasGutter={false}>
-      <OfflineBar message={t("detail.offline")} />
+      <OfflineBar hasGutter message={t("detail.offline")} />
       <VirtualList
         // FlashList cannot change its column count in place.
         key={String(isGrid)}
@@ -116,19 +114,13 @@ export function MemberListView({ list }) {
         emptyState={emptyState}
         {...listState}
       />
-      <TitlePickerSheet
-        isVisible={titlePicker.isVisible}
-        onClose={titlePicker.close}
-        onSelect={addTitle}
-        onDeselect={(title) => removeItem(items.find(({ titleId }) => titleId === title.id))}
-        selectedTitleIds={items.map((item) => item.titleId)}
-      />
-      {menuItem && (
+      <AddTitlesSheet list={list} isVisible={titlePicker.isVisible} onClose={titlePicker.close} />
+      {menuTitle && (
         <ListItemMenu
-          item={menuItem}
+          list={list}
+          title={menuTitle}
           isVisible={itemMenu.isVisible}
           onClose={itemMenu.close}
-          onRemove={removeItem}
         />
       )}
     </Screen>

@@ -3,6 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Animated, { FadeInDown } from "react-native-reanimated";
+import { useDeferredAction } from "../../hooks/useDeferredAction";
 import { useDisclosure } from "../../hooks/useDisclosure";
 import { playHaptic } from "../../services/haptics";
 import { durations, spacing } from "../../theme";
@@ -11,12 +12,14 @@ import { Button } from "../common/Button";
 import { Poster } from "../common/Poster";
 import { Sheet } from "../common/Sheet";
 import { Text } from "../common/Text";
+import { showErrorToast } from "../common/toast";
 
 /** Steps through a shuffled order, so "Pick again" repeats no title before it has shown the others. */
 export function RandomPickButton({ getShuffledTitles, isDisabled, style }) {
   const { t } = useTranslation("lists");
   const navigation = useNavigation();
   const sheet = useDisclosure();
+  const { closeThenRun, onClosed } = useDeferredAction(sheet.close);
   const [[title, ...nextTitles], setTitles] = useState([]);
 
   async function openSheet() {
@@ -31,8 +34,7 @@ export function RandomPickButton({ getShuffledTitles, isDisabled, style }) {
   }
 
   function openTitle() {
-    sheet.close();
-    navigation.push("TitleDetail", { titleId: title.id });
+    closeThenRun(() => navigation.push("TitleDetail", { titleId: title.id }));
   }
 
   return (
@@ -42,12 +44,13 @@ export function RandomPickButton({ getShuffledTitles, isDisabled, style }) {
         icon="dice"
         label={t("random.open")}
         isDisabled={isDisabled}
-        onPress={openSheet}
+        onPress={() => openSheet().catch(showErrorToast)}
         style={style}
       />
       <Sheet
         isVisible={sheet.isVisible}
         onClose={sheet.close}
+        onClosed={onClosed}
         icon="dice"
         title={t("random.title")}
         footer={

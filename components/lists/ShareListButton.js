@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { useDisclosure } from "../../hooks/useDisclosure";
-import { copyListLink, shareListLink } from "../../services/listSharing";
+import { copyLink, shareLink } from "../../services/linkSharing";
 import { ActionSheet } from "../common/ActionSheet";
 import { IconButton } from "../common/IconButton";
 import { showErrorToast, showToast } from "../common/toast";
@@ -8,13 +8,14 @@ import { showErrorToast, showToast } from "../common/toast";
 export function ShareListButton({ list }) {
   const { t } = useTranslation("lists");
   const sheet = useDisclosure();
+  const path = `lists/${list.id}`;
 
-  function shareLink() {
-    shareListLink(list.id, t("share.message", { name: list.name })).catch(showErrorToast);
+  function handleShare() {
+    shareLink(path, t("share.message", { name: list.name })).catch(showErrorToast);
   }
 
-  function copyLink() {
-    copyListLink(list.id).then(
+  function handleCopy() {
+    copyLink(path).then(
       () => showToast({ status: "success", message: t("share.copied") }),
       showErrorToast,
     );
@@ -30,8 +31,8 @@ export function ShareListButton({ list }) {
         title={t("menu.share")}
         subtitle={t(`share.${list.visibility}`)}
         actions={[
-          { icon: "paper-plane", label: t("share.send"), onPress: shareLink },
-          { icon: "link", label: t("menu.copyLink"), onPress: copyLink },
+          { icon: "paper-plane", label: t("share.send"), onPress: handleShare },
+          { icon: "link", label: t("menu.copyLink"), onPress: handleCopy },
         ]}
       />
     </>

@@ -51,6 +51,11 @@ export function getCommentPath(activityId, commentId) {
   return `activity/${activityId}/comments/${commentId}`;
 }
 
+/** A comment's id is unique only within its event, so a report names both. */
+export function getCommentTargetId({ activityId, id }) {
+  return `${activityId}/comments/${id}`;
+}
+
 export function getNotificationPath(userId, notificationId) {
   return `users/${userId}/inbox/${notificationId}`;
 }

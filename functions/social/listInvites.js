@@ -18,6 +18,16 @@ function assertCanShareList(list, listId, userId) {
   }
 }
 
+function assertMemberCount(listId, memberCount) {
+  if (memberCount > MAX_LIST_MEMBER_COUNT) {
+    throw new AppError(
+      "list-members-limit",
+      `${memberCount} members exceed the limit of ${MAX_LIST_MEMBER_COUNT} for list ${listId}`,
+      { limit: MAX_LIST_MEMBER_COUNT },
+    );
+  }
+}
+
 /** Invites toIds to the caller's collaborative list. Members and pending invitees are skipped. */
 export async function inviteToList(context, { userId, input: { listId, toIds } }) {
   const { firestore } = context;
@@ -35,14 +45,7 @@ export async function inviteToList(context, { userId, input: { listId, toIds } }
     const existingIds = union(list.memberIds, inviteeIds);
     const newIds = difference(uniq(toIds), existingIds);
     // Pending invites count as members, so that each of them can still be accepted.
-    const memberCount = existingIds.length + newIds.length;
-    if (memberCount > MAX_LIST_MEMBER_COUNT) {
-      throw new AppError(
-        "list-members-limit",
-        `${memberCount} members exceed the limit of ${MAX_LIST_MEMBER_COUNT} for list ${listId}`,
-        { limit: MAX_LIST_MEMBER_COUNT },
-      );
-    }
+    assertMemberCount(listId, existingIds.length + newIds.length);
     await createInvites(transaction, context, {
       fromId: userId,
       toIds: newIds,
@@ -67,6 +70,8 @@ export async function addListMember(transaction, firestore, { listId, userId }) 
   if (list.get("visibility") !== "collaborative") {
     throw new AppError("invite-not-found", `List ${listId} is deleted or no longer collaborative`);
   }
+  // Concurrent inviteToList calls do not count each other's invites.
+  assertMemberCount(listId, union(list.get("memberIds"), [userId]).length);
   transaction.update(list.ref, {
     memberIds: FieldValue.arrayUnion(userId),
     updatedAt: FieldValue.serverTimestamp(),

@@ -1,7 +1,6 @@
 import { useScrollToTop } from "@react-navigation/native";
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 import { EmptyState } from "../../components/common/EmptyState";
 import { Header } from "../../components/common/Header";
 import { OfflineBar } from "../../components/common/OfflineBar";
@@ -13,7 +12,6 @@ import { TonightButton } from "../../components/polls/TonightButton";
 import { useAccount } from "../../hooks/useAccount";
 import { usePages } from "../../hooks/usePages";
 import { useGetFeedQuery } from "../../store/feedApi";
-import { spacing } from "../../theme";
 
 export function FeedScreen({ navigation }) {
   const { t } = useTranslation("feed");
@@ -38,7 +36,7 @@ export function FeedScreen({ navigation }) {
         />
       }
     >
-      <OfflineBar style={styles.offlineBar} />
+      <OfflineBar hasGutter />
       <EventList
         {...listProps}
         ref={listRef}
@@ -58,7 +56,3 @@ export function FeedScreen({ navigation }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  offlineBar: { marginHorizontal: spacing.gutter, marginBottom: spacing.sm },
-});

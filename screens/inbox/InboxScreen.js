@@ -44,7 +44,7 @@ export function InboxScreen({ navigation }) {
       hasGutter={false}
       header={<Header hasBackButton title={t("title")} subtitle={t("subtitle")} />}
     >
-      <OfflineBar style={styles.offlineBar} />
+      <OfflineBar hasGutter />
       <VirtualList
         {...listProps}
         data={buildInboxRows(notifications, today)}
@@ -68,6 +68,5 @@ export function InboxScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  offlineBar: { marginHorizontal: spacing.gutter, marginBottom: spacing.sm },
   heading: { marginTop: spacing.sm, paddingHorizontal: spacing.xs },
 });

@@ -45,7 +45,7 @@ export function ListsScreen({ navigation }) {
           </>
         }
       />
-      <OfflineBar message={t("detail.offline")} />
+      <OfflineBar hasGutter message={t("detail.offline")} />
     </>
   );
 

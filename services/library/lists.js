@@ -49,6 +49,16 @@ export function readListItems(database, options) {
   );
 }
 
+export async function readListTitleIds(database, { userId, listId }) {
+  const rows =
+    listId === getListId(userId, "watched")
+      ? await database.readRows("SELECT DISTINCT title_id AS titleId FROM watch_entries")
+      : await database.readRows("SELECT title_id AS titleId FROM items WHERE list_id = ?", [
+          listId,
+        ]);
+  return rows.map((row) => row.titleId);
+}
+
 /** Returns every entry of a title, those that the diary hides included. */
 export function readWatchEntries(database, titleId) {
   return readDocuments(database, "SELECT data FROM watch_entries WHERE title_id = ?", [titleId]);

@@ -88,9 +88,9 @@ export async function deleteUnsentMutation(database, mutationId) {
 }
 
 /** Returns the milliseconds for which mutation must stay unsent. A clock set back releases it. */
-function getHoldDuration({ type, sequence, createdAt }, now) {
-  const isUndoable = type === "swipe" && sequence === null && createdAt <= now;
-  return isUndoable ? Math.max(0, createdAt + UNDO_WINDOW_MS - now) : 0;
+function getHoldDuration({ isUndoable, sequence, createdAt }, now) {
+  const isHeld = isUndoable && sequence === null && createdAt <= now;
+  return isHeld ? Math.max(0, createdAt + UNDO_WINDOW_MS - now) : 0;
 }
 
 /**

@@ -161,6 +161,12 @@ describe("respondToInvite", () => {
     await expect(answerInvite(true, owner)).rejects.toMatchObject({ code: "invite-not-found" });
   });
 
+  test("refuses a list that has filled up since the invite", async () => {
+    await updateDocument(list.path, { memberIds: range(MAX_LIST_MEMBER_COUNT).map(String) });
+
+    await expect(answerInvite(true)).rejects.toMatchObject({ code: "list-members-limit" });
+  });
+
   test("refuses a list that is no longer collaborative", async () => {
     await updateDocument(list.path, { visibility: "private" });
 

@@ -117,9 +117,17 @@ describe("reports", () => {
     });
   }
 
-  test.each(["user", "review", "comment", "list"])("allows reporting a %s", (targetType) =>
-    assertSucceeds(writeReport(user, { targetType })),
+  test.each([
+    ["user", "ada"],
+    ["review", "ada_omdb:tt0078748"],
+    ["comment", "reviewed_ada_omdb:tt0078748/comments/x7Kq"],
+    ["list", "ada_favorites"],
+  ])("allows reporting a %s", (targetType, targetId) =>
+    assertSucceeds(writeReport(user, { targetType, targetId })),
   );
+
+  test("denies a targetId that is not a document id", () =>
+    assertFails(writeReport(user, { targetId: "ada/feed" })));
 
   test("denies a report on another user's behalf", () => assertFails(writeReport(otherUser)));
 
@@ -153,6 +161,16 @@ describe("comments", () => {
     ["a client timestamp", { at: new Date(0) }],
     ["another activityId", { activityId: "other" }],
   ])("denies a comment with %s", (_, overrides) => assertFails(writeComment(user, overrides)));
+
+  test("denies a comment id that deleteComment would refuse", () =>
+    assertFails(
+      setDoc(doc(user.firestore, event.path, "comments", "not valid"), {
+        activityId: event.id,
+        authorId: user.uid,
+        text: "Great pick",
+        at: serverTimestamp(),
+      }),
+    ));
 
   test("denies a signed-out comment", () => assertFails(writeComment(createTestClient())));
 

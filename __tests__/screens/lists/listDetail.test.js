@@ -1,7 +1,12 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { partition } from "es-toolkit";
 import { setStringAsync } from "expo-clipboard";
-import { createTestContext, createTestUser, createTestUsers } from "../../support";
+import {
+  createTestContext,
+  createTestUser,
+  createTestUsers,
+  readAdminDocument,
+} from "../../support";
 import {
   ALIEN_ID,
   HEAT_ID,
@@ -10,8 +15,9 @@ import {
   createCustomList,
   readListTitleIds,
 } from "../../support/library";
+import { pressButton } from "../../support/pressButton";
 import { renderApp } from "../../support/renderApp";
-import { readTitle, waitForEmptyOutbox } from "../../support/sync";
+import { waitForEmptyOutbox } from "../../support/sync";
 
 jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn(async () => true) }));
 
@@ -32,7 +38,7 @@ function getRowNames(app) {
 test("Undo puts a removed title back where it was", async () => {
   const { app, listId } = await openList();
   fireEvent.press(app.getByRole("button", { name: "Options for Alien" }));
-  fireEvent.press(await app.findByRole("button", { name: "Remove from list" }));
+  await pressButton(app, "Remove from list");
   await waitFor(() => expect(getRowNames(app)).not.toContain("Alien"));
 
   fireEvent.press(screen.getByRole("button", { name: "Undo" }));
@@ -40,6 +46,41 @@ test("Undo puts a removed title back where it was", async () => {
   await waitFor(() => expect(getRowNames(app)).toContain("Alien"));
   await waitForEmptyOutbox(app);
   expect(await readListTitleIds(listId)).toEqual([JAWS_ID, ALIEN_ID, HEAT_ID]);
+});
+
+test("Undo keeps the member who added the title", async () => {
+  const [owner, member] = await createTestUsers(2);
+  const listId = await createCustomList(owner, { members: [member] });
+  await applyMutations(member, [{ type: "addListItem", listId, titleId: ALIEN_ID }]);
+  const app = await renderApp({ user: owner, path: `lists/${listId}` });
+  await pressButton(app, "Options for Alien");
+  await pressButton(app, "Remove from list");
+
+  await pressButton(screen, "Undo");
+
+  await waitForEmptyOutbox(app);
+  expect(await readAdminDocument(`lists/${listId}/items/${ALIEN_ID}`)).toMatchObject({
+    addedBy: member.uid,
+  });
+});
+
+test("the title picker marks a title that the list's search hides", async () => {
+  const { app } = await openList();
+  fireEvent.changeText(app.getByRole("searchbox", { name: "Search this list" }), "Alien");
+  await pressButton(app, "Add titles");
+
+  fireEvent.changeText(await app.findByRole("searchbox", { name: /movies/i }), "Jaws");
+
+  expect(await app.findByRole("button", { name: "Jaws", selected: true })).toBeOnTheScreen();
+});
+
+test("sorts by name", async () => {
+  const { app } = await openList();
+
+  await pressButton(app, "Sort by: List order");
+  fireEvent.press(await app.findByRole("radio", { name: "A to Z" }));
+
+  await waitFor(() => expect(getRowNames(app)).toEqual(["Alien", "Heat", "Jaws"]));
 });
 
 test("search narrows the list", async () => {
@@ -54,7 +95,7 @@ test("a title can be reordered without dragging", async () => {
   const { app, listId } = await openList();
 
   fireEvent.press(app.getByRole("button", { name: "Reorder" }));
-  fireEvent.press(await app.findByRole("button", { name: "Move Heat up" }));
+  await pressButton(app, "Move Heat up");
 
   await waitFor(async () =>
     expect(await readListTitleIds(listId)).toEqual([JAWS_ID, HEAT_ID, ALIEN_ID]),
@@ -98,7 +139,7 @@ test("Copy link copies the list's deep link", async () => {
   const { app, listId } = await openList();
 
   fireEvent.press(app.getByRole("button", { name: "Share list" }));
-  fireEvent.press(await app.findByRole("button", { name: "Copy link" }));
+  await pressButton(app, "Copy link");
 
   await waitFor(() =>
     expect(setStringAsync).toHaveBeenCalledWith(expect.stringContaining(`lists/${listId}`)),
@@ -142,9 +183,9 @@ describe("a link to another user's list", () => {
 
   test("gives the reason when an offline edit is refused", async () => {
     const { owner, visitor, listId, app } = await openAsVisitor("collaborative");
-    fireEvent.press(await app.findByRole("button", { name: "Options for Jaws" }));
+    await pressButton(app, "Options for Jaws");
     await app.setOnline(false);
-    fireEvent.press(await app.findByRole("button", { name: "Remove from list" }));
+    await pressButton(app, "Remove from list");
     await screen.findByText("Removed Jaws");
     await applyMutations(owner, [{ type: "removeListMember", listId, memberId: visitor.uid }]);
 

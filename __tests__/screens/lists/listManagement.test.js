@@ -1,6 +1,7 @@
 import { fireEvent, waitFor } from "@testing-library/react-native";
 import { createTestUser, readAdminCollection, readAdminDocument } from "../../support";
 import { createCustomList } from "../../support/library";
+import { pressButton } from "../../support/pressButton";
 import { renderApp } from "../../support/renderApp";
 
 async function openSharedList(role) {
@@ -17,7 +18,7 @@ test("creating a list stores it and opens it", async () => {
   const user = await createTestUser();
   const app = await renderApp({ user, path: "lists" });
 
-  fireEvent.press(await app.findByRole("button", { name: "New list" }));
+  await pressButton(app, "New list");
   fireEvent.changeText(await app.findByLabelText("List name"), "Heists");
   fireEvent.press(app.getByRole("radio", { name: "Public" }));
   fireEvent.press(app.getByRole("button", { name: "Create list" }));
@@ -33,8 +34,8 @@ test("creating a list stores it and opens it", async () => {
 test("a list without a name shows an inline error", async () => {
   const app = await renderApp({ user: await createTestUser(), path: "lists" });
 
-  fireEvent.press(await app.findByRole("button", { name: "New list" }));
-  fireEvent.press(await app.findByRole("button", { name: "Create list" }));
+  await pressButton(app, "New list");
+  await pressButton(app, "Create list");
 
   expect(await app.findByText("Give your list a name.")).toBeOnTheScreen();
 });
@@ -42,10 +43,10 @@ test("a list without a name shows an inline error", async () => {
 test("making a collaborative list private removes its members after a confirmation", async () => {
   const { owner, app, readList } = await openSharedList("owner");
 
-  fireEvent.press(await app.findByRole("button", { name: "List options" }));
-  fireEvent.press(await app.findByRole("button", { name: "Edit list" }));
+  await pressButton(app, "List options");
+  await pressButton(app, "Edit list");
   fireEvent.press(await app.findByRole("radio", { name: "Private" }));
-  fireEvent.press(await app.findByRole("button", { name: "Remove members and save" }));
+  await pressButton(app, "Remove members and save");
 
   await waitFor(async () => expect((await readList()).memberIds).toEqual([owner.uid]));
 });
@@ -53,9 +54,9 @@ test("making a collaborative list private removes its members after a confirmati
 test("the owner can remove a member", async () => {
   const { owner, app, readList } = await openSharedList("owner");
 
-  fireEvent.press(await app.findByRole("button", { name: "Members" }));
-  fireEvent.press(await app.findByRole("button", { name: "Remove Ben" }));
-  fireEvent.press(await app.findByRole("button", { name: "Remove" }));
+  await pressButton(app, "Members");
+  await pressButton(app, "Remove Ben");
+  await pressButton(app, "Remove");
 
   await waitFor(async () => expect((await readList()).memberIds).toEqual([owner.uid]));
 });
@@ -63,9 +64,9 @@ test("the owner can remove a member", async () => {
 test("the owner can delete the list", async () => {
   const { app, readList } = await openSharedList("owner");
 
-  fireEvent.press(await app.findByRole("button", { name: "List options" }));
-  fireEvent.press(await app.findByRole("button", { name: "Delete list" }));
-  fireEvent.press(await app.findByRole("button", { name: "Delete" }));
+  await pressButton(app, "List options");
+  await pressButton(app, "Delete list");
+  await pressButton(app, "Delete");
 
   await waitFor(async () => expect(await readList()).toBeNull());
 });
@@ -73,9 +74,9 @@ test("the owner can delete the list", async () => {
 test("a member can leave the list", async () => {
   const { owner, app, readList } = await openSharedList("member");
 
-  fireEvent.press(await app.findByRole("button", { name: "List options" }));
-  fireEvent.press(await app.findByRole("button", { name: "Leave list" }));
-  fireEvent.press(await app.findByRole("button", { name: "Leave" }));
+  await pressButton(app, "List options");
+  await pressButton(app, "Leave list");
+  await pressButton(app, "Leave");
 
   await waitFor(async () => expect((await readList()).memberIds).toEqual([owner.uid]));
 });

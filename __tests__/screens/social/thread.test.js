@@ -59,7 +59,11 @@ test("a reader reports a comment", async () => {
   const report = await waitUntil(
     async () => (await readAdminCollection("reports", { reporterId: user.uid }))[0],
   );
-  expect(report).toMatchObject({ targetType: "comment", targetId: comment.id, reason: "spam" });
+  expect(report).toMatchObject({
+    targetType: "comment",
+    targetId: `${event.id}/comments/${comment.id}`,
+    reason: "spam",
+  });
 });
 
 test("hides a blocked user's comment", async () => {

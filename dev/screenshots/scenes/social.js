@@ -2,6 +2,7 @@ import { getListId } from "@backrow/domain/paths";
 import { applyMutations } from "../../seed/applyMutations.js";
 import { createUniqueAccount } from "../../seed/createAccount.js";
 import { followUser, postComment, sendListInvite } from "../../seed/socialActions.js";
+import { scrollBy } from "../scrollBy.js";
 
 const NEW_USER = { displayName: "Noor Haddad", avatarColor: "teal" };
 const ALIEN_ID = "omdb:tt0078748";
@@ -33,12 +34,6 @@ async function addVerboseFriend({ context, user }) {
   await postComment(context, friend, { activityId: `reviewed_${user.uid}_${ALIEN_ID}`, text });
   await sendListInvite(context, friend, { listId, invitee: user });
   return friend;
-}
-
-/** Scrolls the list under the middle of the smallest screen. */
-async function scrollBy(page, distance) {
-  await page.mouse.move(8, 320);
-  await page.mouse.wheel(0, distance);
 }
 
 export const scenes = {
