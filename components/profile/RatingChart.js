@@ -6,7 +6,7 @@ import { SectionPlaceholder } from "../friends/SectionPlaceholder";
 import { BarChart } from "./BarChart";
 import { ChartCard } from "./ChartCard";
 
-const STAR_VALUES = range(STAR_STEP, MAX_STARS + STAR_STEP, STAR_STEP);
+const STAR_VALUES = range(MAX_STARS / STAR_STEP).map((index) => (index + 1) * STAR_STEP);
 
 export function RatingChart({ ratingCounts }) {
   const { t } = useTranslation("profile");
