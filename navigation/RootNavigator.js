@@ -1,4 +1,3 @@
-import { useState } from "react";
 import { useSelector } from "react-redux";
 import { SessionLoadingScreen } from "../screens/auth/SessionLoadingScreen";
 import { OnboardingScreen } from "../screens/onboarding/OnboardingScreen";
@@ -9,12 +8,13 @@ import { SignedInStack } from "./SignedInStack";
 import { ThemedNavigationContainer } from "./ThemedNavigationContainer";
 import { useLinkingOptions } from "./useLinkingOptions";
 
-const IMPORT_NAVIGATION_STATE = { routes: [{ name: "Tabs" }, { name: "Import" }] };
-
 export function RootNavigator() {
   const sessionStatus = useSelector(selectSessionStatus);
-  const linking = useLinkingOptions(sessionStatus === "ready");
-  const [shouldOpenImport, setShouldOpenImport] = useState(false);
+  const { linking, setChosenUrl } = useLinkingOptions(sessionStatus === "ready");
+
+  function handleImportChoice(shouldImport) {
+    setChosenUrl(shouldImport ? "backrow://import" : null);
+  }
 
   switch (sessionStatus) {
     case "signedOut":
@@ -24,15 +24,10 @@ export function RootNavigator() {
         </ThemedNavigationContainer>
       );
     case "onboarding":
-      return <OnboardingScreen onImportChoice={setShouldOpenImport} />;
+      return <OnboardingScreen onImportChoice={handleImportChoice} />;
     case "ready":
       return (
-        <ThemedNavigationContainer
-          key="ready"
-          linking={linking}
-          initialState={shouldOpenImport ? IMPORT_NAVIGATION_STATE : undefined}
-          onReady={() => setShouldOpenImport(false)}
-        >
+        <ThemedNavigationContainer key="ready" linking={linking}>
           <SignedInStack />
         </ThemedNavigationContainer>
       );

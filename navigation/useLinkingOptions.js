@@ -16,25 +16,30 @@ const LINKING_CONFIG = {
 
 /**
  * Returns the `linking` prop of the signed-in navigator. Its initial URL is the last link that
- * arrived before sign-in, the launch URL included.
+ * arrived before sign-in, the launch URL included, unless setChosenUrl gave another.
  */
 export function useLinkingOptions(isSignedIn) {
   const [pendingUrl, setPendingUrl] = useState(() => Linking.getInitialURL());
+  const [chosenUrl, setChosenUrl] = useState(null);
 
   useEffect(() => {
     if (isSignedIn) {
-      return () => setPendingUrl(null);
+      return () => {
+        setPendingUrl(null);
+        setChosenUrl(null);
+      };
     }
     const subscription = Linking.addEventListener("url", ({ url }) => setPendingUrl(url));
     return () => subscription.remove();
   }, [isSignedIn]);
 
-  return useMemo(
+  const linking = useMemo(
     () => ({
       prefixes: [Linking.createURL("/"), "backrow://"],
       config: LINKING_CONFIG,
-      getInitialURL: () => pendingUrl,
+      getInitialURL: () => chosenUrl ?? pendingUrl,
     }),
-    [pendingUrl],
+    [pendingUrl, chosenUrl],
   );
+  return { linking, setChosenUrl };
 }
