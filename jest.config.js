@@ -33,6 +33,7 @@ function createNodeProject(directory) {
   ];
   return {
     ...createProject(directory, [directory], ESM_PACKAGES),
+    resolver: `${SUPPORT_DIRECTORY}/resolver.js`,
     transform: { "\\.js$": ["babel-jest", { configFile: false, plugins }] },
   };
 }

@@ -4,6 +4,6 @@ const ReactNativeEnvironment = require("@react-native/jest-preset/jest/react-nat
 module.exports = class NativeEnvironment extends ReactNativeEnvironment {
   async setup() {
     await super.setup();
-    this.global.nodeGlobals = { fetch, Headers, Request, Response };
+    this.global.nodeGlobals = { fetch, Headers, Request, Response, TextDecoder };
   }
 };

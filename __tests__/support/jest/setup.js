@@ -1,3 +1,6 @@
+import http from "node:http";
+import { noop } from "es-toolkit";
+import XMLHttpRequest from "xhr2";
 import { getCleanupCount, runCleanups } from "../cleanup.js";
 import { assertConsoleIsClean, recordConsoleMessage } from "../console.js";
 
@@ -15,6 +18,12 @@ globalThis.fetch = (input, options) => {
   headers.set("connection", "close");
   return nodeFetch(input, { ...options, headers });
 };
+
+// WebChannel sends with XMLHttpRequest, and ends a session with sendBeacon.
+globalThis.XMLHttpRequest = XMLHttpRequest;
+globalThis.navigator ??= {};
+navigator.sendBeacon = (url) => http.request(url, { method: "POST" }).on("error", noop).end();
+XMLHttpRequest.nodejsSet({ httpAgent: new http.Agent({ keepAlive: false }) });
 
 // What a beforeAll hook creates lives until the file ends.
 let sharedCleanupCount = 0;
