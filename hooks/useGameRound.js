@@ -1,5 +1,9 @@
-import { applyMisses, applyTap, createRound } from "@backrow/domain/gameRound";
-import { COUNTDOWN_DURATION_MS, GAME_DURATION_MS } from "@backrow/domain/gameSequence";
+import { applyAssistedTap, applyMisses, applyTap, createRound } from "@backrow/domain/gameRound";
+import {
+  COUNTDOWN_DURATION_MS,
+  GAME_DURATION_MS,
+  OUTRO_DURATION_MS,
+} from "@backrow/domain/gameSequence";
 import { useCallback, useEffect, useEffectEvent, useState } from "react";
 import { useFrameCallback, useSharedValue } from "react-native-reanimated";
 import { playHaptic } from "../services/haptics";
@@ -18,7 +22,7 @@ export function useGameRound({ seed, onScoreChange, onFinish }) {
   const [elapsedSeconds, setElapsedSeconds] = useState(-COUNTDOWN_DURATION_MS / 1000);
   const elapsedMs = useSharedValue(-COUNTDOWN_DURATION_MS);
   const lastHit = round.hits.at(-1);
-  const isOver = elapsedSeconds >= GAME_DURATION_MS / 1000;
+  const isOver = elapsedSeconds >= (GAME_DURATION_MS + OUTRO_DURATION_MS) / 1000;
 
   useFrameCallback(
     useCallback(() => {
@@ -55,5 +59,10 @@ export function useGameRound({ seed, onScoreChange, onFinish }) {
     [startsAt],
   );
 
-  return { round, elapsedMs, elapsedSeconds, handleTap };
+  function handleAssistedTap() {
+    const tapMs = Date.now() - startsAt;
+    setRound((currentRound) => applyAssistedTap(currentRound, tapMs));
+  }
+
+  return { round, elapsedMs, elapsedSeconds, handleTap, handleAssistedTap };
 }

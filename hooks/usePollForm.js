@@ -31,8 +31,8 @@ export function usePollForm({ initialTitle, initialInvitees }) {
   const { errors, isDirty, isSubmitted, isSubmitting } = formState;
   const draft = useWatch({ control });
 
-  function updateDraft(name, value) {
-    setValue(name, value, { shouldDirty: true });
+  function updateDraft(name, value, { shouldDirty = true } = {}) {
+    setValue(name, value, { shouldDirty });
     if (isSubmitted) {
       trigger();
     }

@@ -1,3 +1,4 @@
+import { rankGameEntries } from "@backrow/domain/polls";
 import { countBy } from "es-toolkit";
 import { i18n } from "../translations";
 import { findResponse } from "./pollResponses";
@@ -96,4 +97,15 @@ export function formatWinningResult(poll, responses, viewerId) {
   return poll.mode === "vote"
     ? formatVoteResult(poll, responses)
     : formatGameResult(poll, responses, viewerId);
+}
+
+/** Returns how the viewer's score compares with the best one, or null while they have none. */
+export function formatStanding(poll, entries, viewerId) {
+  const rankedEntries = rankGameEntries(entries);
+  const entry = findResponse(rankedEntries, viewerId);
+  if (!entry) return null;
+  if (entry === rankedEntries[0]) {
+    return translate(poll.state === "closed" ? "standing.won" : "standing.leading");
+  }
+  return translate("standing.behind", { count: rankedEntries[0].score - entry.score });
 }

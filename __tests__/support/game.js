@@ -1,4 +1,8 @@
-import { COUNTDOWN_DURATION_MS, GAME_DURATION_MS } from "@backrow/domain/gameSequence";
+import {
+  COUNTDOWN_DURATION_MS,
+  GAME_DURATION_MS,
+  OUTRO_DURATION_MS,
+} from "@backrow/domain/gameSequence";
 import { act, fireEvent } from "@testing-library/react-native";
 import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
@@ -15,15 +19,17 @@ export async function startRound(app, buttonName = "Start my round") {
   const startsAt = now + COUNTDOWN_DURATION_MS;
   const clock = jest.spyOn(Date, "now").mockReturnValue(now);
   const restoreClock = () => clock.mockRestore();
+  const setElapsedMs = (elapsedMs) => clock.mockReturnValue(startsAt + elapsedMs);
   addCleanup(restoreClock);
   fireEvent.press(button);
   await app.findByText("Get ready");
 
   return {
     restoreClock,
+    setElapsedMs,
     async scorePoints(pollId, score) {
       for (const { lane, y, elapsedMs } of planTaps(pollId, score)) {
-        clock.mockReturnValue(startsAt + elapsedMs);
+        setElapsedMs(elapsedMs);
         await act(async () =>
           fireGestureHandler(getByGestureTestId(`lane-${lane}`), [{ state: State.BEGAN, y }]),
         );
@@ -31,7 +37,7 @@ export async function startRound(app, buttonName = "Start my round") {
       await app.findByLabelText(`Score ${score}`);
     },
     async finishRound() {
-      clock.mockReturnValue(startsAt + GAME_DURATION_MS);
+      setElapsedMs(GAME_DURATION_MS + OUTRO_DURATION_MS);
       await app.findByText("out of 500");
       restoreClock();
     },

@@ -5,8 +5,6 @@ import { scheduleOnRN } from "react-native-worklets";
 import { FallingPoster } from "./FallingPoster";
 import { ScorePopup } from "./ScorePopup";
 
-const MAX_POPUP_COUNT = 5;
-
 /** The UI thread times the touch, so a busy JavaScript thread cannot turn a hit into a miss. */
 function createTapGesture(lane, scale, onTap) {
   return Gesture.Tap()
@@ -15,10 +13,8 @@ function createTapGesture(lane, scale, onTap) {
 }
 
 /** Each lane has its own gesture, so two thumbs work at once. */
-export function GameLane({ lane, round, elapsedMs, scale, onTap }) {
+export function GameLane({ lane, posters, hits, elapsedMs, scale, onTap }) {
   const tapGesture = useMemo(() => createTapGesture(lane, scale, onTap), [lane, onTap, scale]);
-  const posters = round.posters.filter((poster) => poster.lane === lane);
-  const hits = round.hits.slice(-MAX_POPUP_COUNT).filter((hit) => hit.poster.lane === lane);
 
   return (
     <GestureDetector gesture={tapGesture}>

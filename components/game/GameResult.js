@@ -1,8 +1,11 @@
+import { rankGameEntries } from "@backrow/domain/polls";
 import { useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
+import { useAccount } from "../../hooks/useAccount";
 import { useSubmitScoreMutation } from "../../store/pollsApi";
 import { getErrorMessage } from "../../translations/errorMessage";
+import { formatStanding } from "../../utils/pollText";
 import { Button } from "../common/Button";
 import { Header } from "../common/Header";
 import { Notice } from "../common/Notice";
@@ -17,6 +20,7 @@ const REFUSAL_CODES = ["poll-closed", "poll-not-found", "score-already-submitted
 export function GameResult({ poll, entries, score, round }) {
   const { t } = useTranslation("game");
   const navigation = useNavigation();
+  const { userId } = useAccount();
   const [submitScore, { error, isSuccess }] = useSubmitScoreMutation();
   const pollId = poll.id;
   const canRetry = Boolean(error) && !REFUSAL_CODES.includes(error.code);
@@ -52,7 +56,13 @@ export function GameResult({ poll, entries, score, round }) {
       header={<Header hasBackButton title={t("title")} />}
       footer={renderAction()}
     >
-      <ScoreCard label={t("result.scored")} score={score} round={round} />
+      <ScoreCard
+        label={t("result.scored")}
+        score={score}
+        round={round}
+        standing={formatStanding(poll, entries, userId)}
+        hasConfetti={rankGameEntries(entries)[0]?.userId === userId}
+      />
       {error && (
         <Notice
           status={canRetry ? "warning" : "error"}

@@ -1,16 +1,19 @@
+import { GAME_DURATION_MS } from "@backrow/domain/gameSequence";
 import { usePreventRemove } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
 import { useBottomClearance } from "../../hooks/useBottomClearance";
 import { useGameRound } from "../../hooks/useGameRound";
 import { spacing } from "../../theme";
 import { Screen } from "../common/Screen";
-import { GameCountdown } from "./GameCountdown";
 import { GameField } from "./GameField";
 import { GameStatusBar } from "./GameStatusBar";
+import { RoundOverlay } from "./RoundOverlay";
 
 /** Leaving ends the round with the score so far. onFinish receives the final round. */
 export function GameRound({ seed, isPractice = false, onScoreChange, onFinish }) {
+  const { t } = useTranslation("game");
   const bottomClearance = useBottomClearance();
-  const { round, elapsedMs, elapsedSeconds, handleTap } = useGameRound({
+  const { round, elapsedMs, elapsedSeconds, handleTap, handleAssistedTap } = useGameRound({
     seed,
     onScoreChange,
     onFinish,
@@ -31,8 +34,15 @@ export function GameRound({ seed, isPractice = false, onScoreChange, onFinish })
       }
       contentStyle={{ paddingBottom: bottomClearance + spacing.sm }}
     >
-      <GameField round={round} elapsedMs={elapsedMs} onTap={handleTap}>
-        {elapsedSeconds < 0 && <GameCountdown count={-elapsedSeconds} />}
+      <GameField
+        round={round}
+        elapsedMs={elapsedMs}
+        elapsedSeconds={elapsedSeconds}
+        onTap={handleTap}
+        onAssistedTap={handleAssistedTap}
+      >
+        {elapsedSeconds < 0 && <RoundOverlay count={-elapsedSeconds} message={t("round.ready")} />}
+        {elapsedSeconds >= GAME_DURATION_MS / 1000 && <RoundOverlay message={t("round.over")} />}
       </GameField>
     </Screen>
   );

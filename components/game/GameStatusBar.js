@@ -4,6 +4,7 @@ import { range } from "es-toolkit";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Animated, { interpolate, useAnimatedStyle } from "react-native-reanimated";
+import { usePulseStyle } from "../../hooks/usePulseStyle";
 import { createStyles, getTint, radius, spacing, useColor } from "../../theme";
 import { MULTIPLIER_COLORS } from "../../theme/polls";
 import { IconButton } from "../common/IconButton";
@@ -17,13 +18,14 @@ function ComboMeter({ combo }) {
   const multiplier = getMultiplier(combo);
   const colorName = MULTIPLIER_COLORS[multiplier - 1];
   const color = useColor(colorName);
+  const pulseStyle = usePulseStyle(multiplier);
   const filledCount =
     multiplier === MAX_MULTIPLIER ? HITS_PER_MULTIPLIER : combo % HITS_PER_MULTIPLIER;
   return (
-    <View
+    <Animated.View
       accessible
       accessibilityLabel={t("round.streak", { count: combo })}
-      style={[styles.side, styles.combo, { backgroundColor: getTint(color) }]}
+      style={[styles.side, styles.combo, { backgroundColor: getTint(color) }, pulseStyle]}
     >
       <Text variant="heading" color={colorName} allowFontScaling={false}>
         ×{multiplier}
@@ -40,7 +42,7 @@ function ComboMeter({ combo }) {
           />
         ))}
       </View>
-    </View>
+    </Animated.View>
   );
 }
 

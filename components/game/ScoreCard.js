@@ -5,8 +5,10 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { radius, spacing, withAlpha } from "../../theme";
 import { CINEMA_COLORS } from "../../theme/polls";
+import { Pill } from "../common/Pill";
 import { Text } from "../common/Text";
 import { CinemaCard } from "../polls/CinemaCard";
+import { Confetti } from "../polls/Confetti";
 import { LightRays } from "../polls/LightRays";
 
 function getStatistics(round) {
@@ -19,12 +21,13 @@ function getStatistics(round) {
 }
 
 /** round is absent when only the score of an interrupted round is known. */
-export function ScoreCard({ label, score, round }) {
+export function ScoreCard({ label, score, round, standing, hasConfetti = false }) {
   const { t } = useTranslation("game");
   return (
     <CinemaCard>
       <View accessible accessibilityLabel={`${label} ${score}`} style={styles.score}>
         <LightRays />
+        {hasConfetti && <Confetti />}
         <Text variant="overline" color="onImage">
           {label}
         </Text>
@@ -35,6 +38,9 @@ export function ScoreCard({ label, score, round }) {
           {t("result.outOf", { max: MAX_GAME_SCORE })}
         </Text>
       </View>
+      {standing && (
+        <Pill variant="overlay" icon="trophy" color={CINEMA_COLORS.gold} label={standing} />
+      )}
       {round && (
         <View style={styles.statistics}>
           {Object.entries(getStatistics(round)).map(([name, value]) => (

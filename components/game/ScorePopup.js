@@ -1,4 +1,4 @@
-import { POSTER_SIZE, getPosterTop } from "@backrow/domain/gameSequence";
+import { getPosterCenter } from "@backrow/domain/gameSequence";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, {
@@ -24,7 +24,7 @@ const COLORS = {
 export const ScorePopup = memo(function ScorePopup({ hit, elapsedMs, scale }) {
   const motionFactor = useReducedMotion() ? 0 : 1;
   const color = COLORS[hit.poster.kind];
-  const centerY = (getPosterTop(hit.poster, hit.elapsedMs) + POSTER_SIZE.height / 2) * scale;
+  const centerY = getPosterCenter(hit.poster, hit.elapsedMs) * scale;
   const progress = useDerivedValue(() =>
     interpolate(elapsedMs.get() - hit.elapsedMs, [0, DURATION_MS], [0, 1], "clamp"),
   );

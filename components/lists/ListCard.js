@@ -6,7 +6,7 @@ import { Card } from "../common/Card";
 import { Poster } from "../common/Poster";
 import { Text } from "../common/Text";
 import { MemberAvatars } from "./MemberAvatars";
-import { PosterFan } from "./PosterFan";
+import { PosterFan } from "../common/PosterFan";
 import { VisibilityPill } from "./VisibilityPill";
 import { LIST_KIND_STYLES } from "./listStyles";
 

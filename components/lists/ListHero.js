@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { spacing } from "../../theme";
 import { Text } from "../common/Text";
-import { PosterFan } from "./PosterFan";
+import { PosterFan } from "../common/PosterFan";
 import { VisibilityPill } from "./VisibilityPill";
 import { LIST_KIND_STYLES } from "./listStyles";
 

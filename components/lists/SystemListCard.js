@@ -6,7 +6,7 @@ import { spacing, useColor, withAlpha } from "../../theme";
 import { Card } from "../common/Card";
 import { IconTile } from "../common/IconTile";
 import { Text } from "../common/Text";
-import { PosterFan } from "./PosterFan";
+import { PosterFan } from "../common/PosterFan";
 import { LIST_KIND_STYLES } from "./listStyles";
 
 export function SystemListCard({ list }) {

@@ -13,11 +13,17 @@ import { FriendPicker } from "../friends/FriendPicker";
 const AVATAR_COUNT = 4;
 
 /** sheet is the disclosure of the friend picker. */
-export function InviteesField({ invitees, onChange, hasError, sheet }) {
+export function InviteesField({ invitees, onChange, hasError, sheet, onSheetClosed }) {
   const { t } = useTranslation("polls");
   const navigation = useNavigation();
   const { closeThenRun, onClosed } = useDeferredAction(sheet.close);
   const hasInvitees = invitees.length > 0;
+
+  function handleClosed() {
+    onClosed();
+    onSheetClosed();
+  }
+
   return (
     <>
       <SelectField
@@ -36,7 +42,7 @@ export function InviteesField({ invitees, onChange, hasError, sheet }) {
       <Sheet
         isVisible={sheet.isVisible}
         onClose={sheet.close}
-        onClosed={onClosed}
+        onClosed={handleClosed}
         icon="people"
         title={t("invitees.title")}
         subtitle={

@@ -14,7 +14,7 @@ import { Card } from "../common/Card";
 import { Icon } from "../common/Icon";
 import { Pill } from "../common/Pill";
 import { Text } from "../common/Text";
-import { PosterFan } from "./PosterFan";
+import { PosterFan } from "../common/PosterFan";
 
 function TimeLeft({ closesAt }) {
   return formatTimeLeft(closesAt, useCurrentTime());
@@ -24,7 +24,7 @@ function TimeLeft({ closesAt }) {
 function PollCardLayout({ poll, titles, time, status }) {
   const { t } = useTranslation("polls");
   const navigation = useNavigation();
-  const { icon, color } = POLL_MODE_STYLES[poll.mode];
+  const { icon, color, gradient } = POLL_MODE_STYLES[poll.mode];
   return (
     <Card
       accessibilityLabel={formatQuestion(poll)}
@@ -32,7 +32,7 @@ function PollCardLayout({ poll, titles, time, status }) {
       onPress={() => navigation.navigate("PollDetail", { pollId: poll.id })}
       style={styles.card}
     >
-      <PosterFan titles={titles} mode={poll.mode} />
+      <PosterFan titles={titles} posterWidth={58} offset={0.33} icon={icon} gradient={gradient} />
       <View style={styles.body}>
         <View style={styles.row}>
           <Icon name={icon} size={13} color={color} />

@@ -1,6 +1,6 @@
 import { MAX_QUESTION_LENGTH } from "@backrow/domain/polls";
 import { useNavigation } from "@react-navigation/native";
-import { useEffect, useEffectEvent, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 import { useDisclosure } from "../../hooks/useDisclosure";
@@ -34,16 +34,14 @@ export function PollForm({ header, initialTitle, initialInvitees }) {
   const [pollId] = useState(useServices().createId);
   const form = usePollForm({ initialTitle, initialInvitees });
   const { draft, errors, updateDraft } = form;
-  const { suggestTitles, isSuggesting } = usePollSuggestions(form);
   const [createPoll] = useCreatePollMutation();
   const { sheetProps, allowLeaving } = useDiscardGuard(form.isDirty);
   const inviteeSheet = useDisclosure();
   const upgradeSheet = useDisclosure();
-
-  const suggestForInitialGroup = useEffectEvent(() => {
-    if (initialInvitees.length > 0) suggestTitles();
-  });
-  useEffect(() => suggestForInitialGroup(), []);
+  const { isSuggesting, handleSuggest, handleInviteePickerClosed } = usePollSuggestions(
+    form,
+    inviteeSheet.open,
+  );
 
   async function sendPoll(fields) {
     const { error } = await createPoll({ ...fields, pollId });
@@ -92,6 +90,7 @@ export function PollForm({ header, initialTitle, initialInvitees }) {
         onChange={(invitees) => updateDraft("invitees", invitees)}
         hasError={Boolean(errors.inviteeIds)}
         sheet={inviteeSheet}
+        onSheetClosed={handleInviteePickerClosed}
       />
       {draft.mode === "vote" ? (
         <CandidatesField
@@ -99,7 +98,7 @@ export function PollForm({ header, initialTitle, initialInvitees }) {
           onChange={(candidates) => updateDraft("candidates", candidates)}
           hasError={Boolean(errors.candidateTitleIds)}
           isSuggesting={isSuggesting}
-          onSuggest={draft.invitees.length > 0 ? suggestTitles : inviteeSheet.open}
+          onSuggest={handleSuggest}
         />
       ) : (
         <FeatureCard

@@ -1,13 +1,12 @@
 import { applyTap, createRound } from "@backrow/domain/gameRound";
-import { POSTER_SIZE, getPosterTop } from "@backrow/domain/gameSequence";
+import { getPosterCenter } from "@backrow/domain/gameSequence";
 
 const REACTION_TIME_MS = 1000;
 
 /** Returns a tap on the centre of poster. */
 export function getTap(poster) {
   const elapsedMs = poster.startMs + REACTION_TIME_MS;
-  const y = getPosterTop(poster, elapsedMs) + POSTER_SIZE.height / 2;
-  return { lane: poster.lane, y, elapsedMs };
+  return { lane: poster.lane, y: getPosterCenter(poster, elapsedMs), elapsedMs };
 }
 
 /** Returns taps that score targetScore, an even number, on the sequence of seed. */

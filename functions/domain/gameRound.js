@@ -1,5 +1,5 @@
 import { minBy, partition } from "es-toolkit";
-import { POSTER_SIZE, createGameSequence, getPosterTop } from "./gameSequence.js";
+import { POSTER_SIZE, createGameSequence, getPosterCenter } from "./gameSequence.js";
 
 /** The score of a perfect round, for every seed. */
 export const MAX_GAME_SCORE = 500;
@@ -38,8 +38,7 @@ export function applyMisses(round, elapsedMs) {
 }
 
 function findTappedPoster(posters, { lane, y, elapsedMs }) {
-  const getDistance = (poster) =>
-    Math.abs(getPosterTop(poster, elapsedMs) + POSTER_SIZE.height / 2 - y);
+  const getDistance = (poster) => Math.abs(getPosterCenter(poster, elapsedMs) - y);
   const reachablePosters = posters.filter(
     (poster) =>
       poster.lane === lane && poster.startMs < elapsedMs && getDistance(poster) <= HIT_DISTANCE,
@@ -70,4 +69,15 @@ export function applyTap(previousRound, tap) {
     maxCombo: Math.max(round.maxCombo, combo),
     hits: [...round.hits, { poster, points, elapsedMs: tap.elapsedMs }],
   };
+}
+
+/** Returns the round after a screen reader's activation, which taps the lowest poster that scores. */
+export function applyAssistedTap(previousRound, elapsedMs) {
+  const round = applyMisses(previousRound, elapsedMs);
+  const poster = round.posters.find(
+    ({ kind, startMs }) => kind !== "spoiler" && startMs < elapsedMs,
+  );
+  return poster
+    ? applyTap(round, { lane: poster.lane, y: getPosterCenter(poster, elapsedMs), elapsedMs })
+    : { ...round, combo: 0 };
 }

@@ -3,6 +3,10 @@ import { createRandom } from "./random.js";
 
 export const COUNTDOWN_DURATION_MS = 3000;
 export const GAME_DURATION_MS = 20_000;
+
+/** The field stays for this long after the round, so that late taps cannot press the next screen. */
+export const OUTRO_DURATION_MS = 1000;
+
 export const LANE_COUNT = 4;
 
 /** Sizes are in field units. Every screen shows the same field, scaled uniformly. */
@@ -57,4 +61,8 @@ export function getPosterTop(poster, elapsedMs) {
   "worklet";
   const progress = Math.min(1, Math.max(0, (elapsedMs - poster.startMs) / poster.fallDurationMs));
   return progress * (FIELD_SIZE.height + POSTER_SIZE.height) - POSTER_SIZE.height;
+}
+
+export function getPosterCenter(poster, elapsedMs) {
+  return getPosterTop(poster, elapsedMs) + POSTER_SIZE.height / 2;
 }

@@ -48,6 +48,16 @@ test("sends a suggested poll to an earlier group in three taps from Discover", a
   expect(await readOpenPolls()).toMatchObject([{ participantIds: [host.uid, friend.uid] }]);
 });
 
+test("asks who is watching before the first suggestions", async () => {
+  const app = await openForm();
+
+  await press(app, "Suggest for us");
+  await press(app, "Ana Ruiz", "checkbox");
+  await press(app, "Done");
+
+  expect(await app.findByRole("button", { name: "Suggest others" })).toBeOnTheScreen();
+});
+
 test("sends candidates from a list in the host's order", async () => {
   const listId = getListId(host.uid, "want");
   await applyMutations(host, [

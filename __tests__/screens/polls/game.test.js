@@ -1,3 +1,4 @@
+import { GAME_DURATION_MS } from "@backrow/domain/gameSequence";
 import { fireEvent, screen } from "@testing-library/react-native";
 import { readSavedScore } from "../../../services/gameAttempts";
 import { createTestUser, waitUntil } from "../../support";
@@ -38,6 +39,26 @@ test("a practice round does not spend the attempt", async () => {
   await round.finishRound();
 
   expect(await readGameEntry(pollId, user)).toMatchObject({ attemptId: null, score: null });
+});
+
+test("shows no start button under the last taps of a practice round", async () => {
+  await pressButton("Play for it");
+  const round = await startRound(app, "Practice");
+
+  round.setElapsedMs(GAME_DURATION_MS);
+
+  await app.findByText("That's a wrap!");
+  expect(app.queryByRole("button", { name: "Start my round" })).toBeNull();
+});
+
+test("a screen reader's activation catches a poster", async () => {
+  await pressButton("Play for it");
+  const round = await startRound(app);
+  round.setElapsedMs(500);
+
+  fireEvent(app.getByRole("button", { name: "Falling posters" }), "accessibilityAction");
+
+  expect(await app.findByLabelText("Score 2")).toBeOnTheScreen();
 });
 
 test("leaving midway submits the score so far", async () => {

@@ -1,4 +1,10 @@
-import { applyMisses, applyTap, createRound, getMultiplier } from "@backrow/domain/gameRound";
+import {
+  applyAssistedTap,
+  applyMisses,
+  applyTap,
+  createRound,
+  getMultiplier,
+} from "@backrow/domain/gameRound";
 import { GAME_DURATION_MS, createGameSequence } from "@backrow/domain/gameSequence";
 import * as fc from "fast-check";
 import { getTap } from "../../../dev/seed/gameTaps.js";
@@ -85,6 +91,26 @@ describe("applyTap", () => {
       score: 0,
       combo: 0,
     });
+  });
+});
+
+describe("applyAssistedTap", () => {
+  test("catches a falling poster", () => {
+    const { round } = createRoundWithPoster("regular");
+
+    expect(applyAssistedTap(round, 1500).score).toBe(2);
+  });
+
+  test("never hits a spoiler", () => {
+    const { round } = createRoundWithPoster("spoiler", { score: 50 });
+
+    expect(applyAssistedTap(round, 1500).score).toBe(50);
+  });
+
+  test("resets the combo when nothing is falling", () => {
+    const { round } = createRoundWithPoster("regular", { combo: 7 });
+
+    expect(applyAssistedTap(round, 500).combo).toBe(0);
   });
 });
 

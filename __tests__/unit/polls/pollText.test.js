@@ -1,5 +1,6 @@
 import {
   formatNames,
+  formatStanding,
   formatSuggestionReason,
   formatTimeLeft,
   formatWinningResult,
@@ -38,4 +39,18 @@ test("describes no result when the winning player's account is deleted", () => {
   const poll = { mode: "game", winnerUserId: null, participants: [] };
 
   expect(formatWinningResult(poll, [], "viewer")).toBeNull();
+});
+
+test.each([
+  [140, "You're in the lead"],
+  [120, "Tied, but someone got there first"],
+  [100, "20 points off the lead"],
+  [null, null],
+])("describes a score of %j against an earlier 120 as %j", (score, expectedText) => {
+  const entries = [
+    { userId: "friend", score: 120, submittedAt: 1 },
+    { userId: "viewer", score, submittedAt: 2 },
+  ];
+
+  expect(formatStanding({ state: "open" }, entries, "viewer")).toBe(expectedText);
 });

@@ -3,6 +3,7 @@ import {
   FIELD_SIZE,
   GAME_DURATION_MS,
   LANE_COUNT,
+  OUTRO_DURATION_MS,
 } from "@backrow/domain/gameSequence";
 import { createUniqueAccount } from "../../seed/createAccount.js";
 import { planTaps } from "../../seed/gameTaps.js";
@@ -37,8 +38,8 @@ export const scenes = {
         host: ines,
         invitees: [user, kofi, sam],
         responses: [
-          { user: ines, titleId: "omdb:tt0113277", score: 262 },
-          { user: kofi, titleId: "omdb:tt0073195", score: 118 },
+          { user: ines, titleId: "omdb:tt0113277", score: 76 },
+          { user: kofi, titleId: "omdb:tt0073195", score: 48 },
           { user, titleId: "omdb:tt0078748" },
         ],
       });
@@ -67,6 +68,9 @@ export const scenes = {
 
       await page.route("**/api-submitScore", (route) => route.abort(), { times: 1 });
       await page.clock.setFixedTime(startsAt + GAME_DURATION_MS);
+      await waitForText("That's a wrap!");
+      await capture("game-over");
+      await page.clock.setFixedTime(startsAt + GAME_DURATION_MS + OUTRO_DURATION_MS);
       await waitForText("Your score isn't in yet");
       await capture("game-submit-failed");
       await press("Try again");

@@ -7,9 +7,11 @@ const CANDIDATE_TITLE_IDS = ["omdb:tt0120737", "omdb:tt0078748", "omdb:tt0113277
 function createDetailScene(name, pollId, expectedText) {
   return {
     path: `/polls/${pollId}`,
-    async run({ capture, waitForText }) {
+    async run({ page, capture, waitForText }) {
       await waitForText(expectedText);
       await capture(name);
+      await page.getByText("A tie goes to").evaluate((element) => element.scrollIntoView());
+      await capture(`${name}-end`);
     },
   };
 }
@@ -110,7 +112,33 @@ export const scenes = {
   "poll-no-winner": createDetailScene("poll-no-winner", "demo-no-winner", "Final tally"),
   "poll-game-invite": createDetailScene("poll-game-invite", "demo-open-game", "Leaderboard"),
   "poll-game-winner": createDetailScene("poll-game-winner", "demo-closed-game", "Leaderboard"),
-  "poll-gone": createDetailScene("poll-gone", "missing", "This poll isn't available"),
+  "poll-invite-states": {
+    path: "/polls/demo-open-game",
+    async run({ capture, press, waitForText, setOnline }) {
+      await press("Decline");
+      await capture("poll-decline");
+      await press("Close");
+      await setOnline(false);
+      await waitForText("Polls need a connection");
+      await capture("poll-offline");
+    },
+  },
+  "polls-offline": {
+    async run({ capture, press, waitForText, setOnline }) {
+      await waitForText("Tonight");
+      await setOnline(false);
+      await press("Tonight");
+      await waitForText("Polls need a connection");
+      await capture("polls-offline");
+    },
+  },
+  "poll-gone": {
+    path: "/polls/missing",
+    async run({ capture, waitForText }) {
+      await waitForText("This poll isn't available");
+      await capture("poll-gone");
+    },
+  },
   "taste-match": {
     path: "/users/demo-theo",
     async run({ capture, waitForText }) {

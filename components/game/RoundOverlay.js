@@ -1,55 +1,58 @@
 import { useEffect } from "react";
-import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import Animated from "react-native-reanimated";
+import { usePulseStyle } from "../../hooks/usePulseStyle";
 import { playHaptic } from "../../services/haptics";
-import { durations, radius, spacing, withAlpha } from "../../theme";
+import { radius, spacing, withAlpha } from "../../theme";
 import { CINEMA_COLORS } from "../../theme/polls";
+import { Icon } from "../common/Icon";
 import { Text } from "../common/Text";
 
 const DIAL_SIZE = 168;
 const LINE_COLOR = withAlpha(CINEMA_COLORS.light, 0.25);
 
-/** Counts down in the style of a film leader. */
-export function GameCountdown({ count }) {
-  const { t } = useTranslation("game");
-  const scale = useSharedValue(1);
-  const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+/** A film leader's dial, which shows count before the round and a flag after it. */
+export function RoundOverlay({ count, message }) {
+  const pulseStyle = usePulseStyle(count);
 
   useEffect(() => {
     playHaptic("selection");
-    scale.set(1.2);
-    scale.set(withTiming(1, { duration: durations.bar }));
-  }, [count, scale]);
+    AccessibilityInfo.announceForAccessibility(String(count ?? message));
+  }, [count, message]);
 
   return (
-    <View
-      accessible
-      accessibilityLiveRegion="assertive"
-      style={[StyleSheet.absoluteFill, styles.overlay]}
-    >
-      <Animated.View style={[styles.dial, scaleStyle]}>
+    <View style={[StyleSheet.absoluteFill, styles.overlay]}>
+      <Animated.View style={[styles.dial, pulseStyle]}>
         <View style={styles.horizontalLine} />
         <View style={styles.verticalLine} />
         <View style={styles.innerRing} />
-        <Text
-          variant="display"
-          color={CINEMA_COLORS.light}
-          allowFontScaling={false}
-          style={styles.count}
-        >
-          {count}
-        </Text>
+        {count ? (
+          <Text
+            variant="display"
+            color={CINEMA_COLORS.light}
+            allowFontScaling={false}
+            style={styles.count}
+          >
+            {count}
+          </Text>
+        ) : (
+          <Icon name="flag" size={76} color={CINEMA_COLORS.light} />
+        )}
       </Animated.View>
-      <Text variant="section" color="onImage">
-        {t("round.ready")}
+      <Text variant="heading" color="onImage">
+        {message}
       </Text>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  overlay: { alignItems: "center", justifyContent: "center", gap: spacing.xl },
+  overlay: {
+    alignItems: "center",
+    justifyContent: "center",
+    gap: spacing.xl,
+    pointerEvents: "none",
+  },
   dial: {
     width: DIAL_SIZE,
     height: DIAL_SIZE,
