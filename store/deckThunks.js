@@ -76,6 +76,7 @@ export function swipeCard({ titleId, action }) {
     try {
       await insertion;
     } catch (error) {
+      dispatch(deckActions.undoWindowClosed());
       dispatch(deckActions.swipeReverted(card));
       throw error;
     }
@@ -84,12 +85,15 @@ export function swipeCard({ titleId, action }) {
   };
 }
 
+/** Resolves with whether a swipe was undone. */
 export function undoLastSwipe() {
   return async (dispatch, getState) => {
     const swipe = selectUndoableSwipe(getState());
     dispatch(deckActions.undoWindowClosed());
-    if (swipe && (await dispatch(undoSwipe(swipe.mutationId)))) {
+    const isUndone = swipe !== null && (await dispatch(undoSwipe(swipe.mutationId)));
+    if (isUndone) {
       dispatch(deckActions.swipeReverted(swipe.card));
     }
+    return isUndone;
   };
 }

@@ -1,8 +1,8 @@
 import { LinearGradient } from "expo-linear-gradient";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { spacing, useTheme, withAlpha } from "../../theme";
+import { View } from "react-native";
+import { createStyles, spacing, useTheme, withAlpha } from "../../theme";
 import { REASON_STYLES } from "../../theme/discover";
 import { formatRuntime } from "../../utils/format";
 import { Icon } from "../common/Icon";
@@ -13,12 +13,13 @@ import { Text } from "../common/Text";
 import { CardServices } from "./CardServices";
 import { formatReason } from "./cardText";
 
-const SCRIM_OPACITIES = [0, 0.25, 0.72, 0.94, 1];
-const SCRIM_LOCATIONS = [0, 0.18, 0.42, 0.68, 1];
+const SCRIM_OPACITIES = [0, 0.3, 0.8, 0.96, 1];
+const SCRIM_LOCATIONS = [0, 0.16, 0.38, 0.62, 1];
 
 export const CardFace = memo(function CardFace({ card }) {
   const { t } = useTranslation("discover");
   const { colors } = useTheme();
+  const styles = useStyles();
 
   return (
     <View style={styles.face}>
@@ -27,6 +28,7 @@ export const CardFace = memo(function CardFace({ card }) {
         <Pill
           variant="overlay"
           label={formatReason(card.reason, t)}
+          style={styles.reasonPill}
           {...REASON_STYLES[card.reason.type]}
         />
       </View>
@@ -62,13 +64,15 @@ export const CardFace = memo(function CardFace({ card }) {
   );
 });
 
-const styles = StyleSheet.create({
-  face: { flex: 1, justifyContent: "space-between" },
+const useStyles = createStyles(({ colors }) => ({
+  face: { flex: 1 },
   // A card that is shorter than 2:3 crops the poster's bottom, which the details cover anyway.
   poster: { position: "absolute", top: 0, width: "100%", minHeight: "100%" },
   reason: { flexDirection: "row", padding: spacing.lg },
-  details: { gap: 10, padding: 18, paddingTop: 96 },
+  // Many posters have lettering at the top, which must not show through.
+  reasonPill: { backgroundColor: withAlpha(colors.imageScrim, 0.9) },
+  details: { position: "absolute", bottom: 0, width: "100%", gap: 10, padding: 18, paddingTop: 80 },
   heading: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   names: { flex: 1, gap: 2 },
   pills: { flexDirection: "row", flexWrap: "wrap", gap: 6 },
-});
+}));

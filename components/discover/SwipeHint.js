@@ -46,7 +46,7 @@ export function SwipeHint({ card, onDismiss }) {
         <Icon name="chevron-down" color="onImageSecondary" />
         <Direction action="watched" />
       </View>
-      <Button label={t("hint.dismiss")} onPress={onDismiss} style={styles.button} />
+      <Button size="small" label={t("hint.dismiss")} onPress={onDismiss} style={styles.button} />
     </View>
   );
 }
@@ -58,11 +58,11 @@ const useStyles = createStyles(({ colors }) => ({
     padding: spacing.sm,
   },
   scrim: { backgroundColor: withAlpha(colors.imageScrim, 0.68) },
-  diagram: { alignItems: "center", gap: spacing.xs },
+  diagram: { alignItems: "center", gap: 2 },
   middleRow: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
   direction: {
     minWidth: 88,
-    height: 38,
+    height: 34,
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",
@@ -72,8 +72,8 @@ const useStyles = createStyles(({ colors }) => ({
     borderWidth: 1.5,
   },
   miniCard: {
-    width: 50,
-    height: 70,
+    width: 44,
+    height: 58,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: radius.control,
@@ -82,5 +82,5 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: withAlpha(colors.onImage, 0.14),
     transform: [{ rotate: "6deg" }],
   },
-  button: { minWidth: 160 },
+  button: { minWidth: 140 },
 }));

@@ -6,7 +6,9 @@ import { scoreNeighbors } from "./neighbors/score.js";
 import { getReason } from "./reason.js";
 
 const RELEVANT_CARD_COUNT = 150;
-const CARDS_PER_GROUP = 15;
+
+/** After ten swipes on one genre, the pool still holds ten candidates of it. */
+const CARDS_PER_GROUP = 20;
 
 /**
  * Returns the RELEVANT_CARD_COUNT titles with the highest scores, plus the best CARDS_PER_GROUP of
@@ -61,7 +63,7 @@ export function buildPool(sources, { filter, genreWeights, seeds, excludedTitleI
       neighborScore: neighborScores.get(title.id)?.score ?? 0,
       friendCount: getFriendNames(title).length,
     });
-  const getSelectionScore = createSelectionScorer({ genreWeights, recentSwipes: [] });
+  const getSelectionScore = createSelectionScorer(genreWeights);
   const poolTitles = selectPoolTitles(candidateTitles, (title) =>
     getSelectionScore({ genres: title.genres, baseScore: getTitleBaseScore(title) }),
   );

@@ -6,12 +6,7 @@ function sumGenreWeights(genreWeights, genres) {
   return sumBy(genres, (genre) => genreWeights[genre] ?? 0);
 }
 
-/** Returns the cosine, from -1 to 1, between genreWeights and the indicator vector of genres. */
-export function getGenreSimilarity(genreWeights, genres) {
-  return createGenreSimilarity(genreWeights)(genres);
-}
-
-/** Returns getGenreSimilarity for fixed genreWeights, whose norm is computed once. */
+/** Returns a function that gives the cosine, from -1 to 1, between genreWeights and its genres. */
 export function createGenreSimilarity(genreWeights) {
   const weightNorm = Math.hypot(...Object.values(genreWeights));
   return (genres) => {

@@ -1,7 +1,7 @@
-import { countBy, sumBy } from "es-toolkit";
+import { intersection, minBy } from "es-toolkit";
 import { createGenreSimilarity, getTopItems } from "./ranking.js";
 
-export const CANDIDATE_COUNT = 10;
+const CANDIDATE_COUNT = 10;
 
 const RECENT_FAVORITE_COUNT = 3;
 const MAX_COUNTED_FRIENDS = 3;
@@ -9,10 +9,10 @@ const MAX_COUNTED_FRIENDS = 3;
 /** The weight of each term of the selection score. docs/deck.md explains the terms. */
 const FACTORS = {
   genreSimilarity: 8,
-  recentFavorites: 12,
+  recentFavorites: 20,
   rating: 0.3,
-  logPopularity: 1.5,
-  neighbors: 40,
+  logPopularity: 2,
+  neighbors: 80,
   friends: 2,
 };
 
@@ -26,34 +26,35 @@ export function getBaseScore({ rating, popularity }, { neighborScore, friendCoun
   );
 }
 
-/** Returns a weight by genre: 1 when the last three favorites share it, and 1/4 when two do. */
-function getRecentFavoriteWeights(recentSwipes) {
-  const genres = recentSwipes
-    .filter(({ action }) => action === "favorite")
-    .slice(-RECENT_FAVORITE_COUNT)
-    .flatMap(({ card }) => card.genres);
-  return Object.fromEntries(
-    Object.entries(countBy(genres, (genre) => genre)).map(([genre, count]) => [
-      genre,
-      ((count - 1) / (RECENT_FAVORITE_COUNT - 1)) ** 2,
-    ]),
-  );
+/** Returns the function that gives the selection score of a card, from its genres and baseScore. */
+export function createSelectionScorer(genreWeights) {
+  const getSimilarity = createGenreSimilarity(genreWeights);
+  return ({ genres, baseScore }) => baseScore + FACTORS.genreSimilarity * getSimilarity(genres);
 }
 
 /**
- * Returns the function that gives the selection score of a card, from its genres and baseScore.
- * recentSwipes holds `{ card, action }`, oldest first.
+ * Returns the genre that the last RECENT_FAVORITE_COUNT favorites share, or undefined. Of several,
+ * the one that the fewest cards have is the most specific: Horror rather than Drama.
  */
-export function createSelectionScorer({ genreWeights, recentSwipes }) {
-  const getSimilarity = createGenreSimilarity(genreWeights);
-  const recentWeights = getRecentFavoriteWeights(recentSwipes);
-  return ({ genres, baseScore }) =>
-    baseScore +
-    FACTORS.genreSimilarity * getSimilarity(genres) +
-    FACTORS.recentFavorites * sumBy(genres, (genre) => recentWeights[genre] ?? 0);
+function findRecentFavoriteGenre(cards, recentSwipes) {
+  const genresByFavorite = recentSwipes
+    .filter(({ action }) => action === "favorite")
+    .slice(-RECENT_FAVORITE_COUNT)
+    .map(({ card }) => card.genres);
+  if (genresByFavorite.length < RECENT_FAVORITE_COUNT) {
+    return undefined;
+  }
+  const countCards = (genre) => cards.filter(({ genres }) => genres.includes(genre)).length;
+  return minBy(genresByFavorite.reduce(intersection), countCards);
 }
 
-/** Returns the CANDIDATE_COUNT cards with the highest selection scores. */
+/**
+ * Returns the CANDIDATE_COUNT cards with the highest selection scores. recentSwipes holds
+ * `{ card, action }`, oldest first.
+ */
 export function getTopCandidates(cards, { genreWeights, recentSwipes }) {
-  return getTopItems(cards, CANDIDATE_COUNT, createSelectionScorer({ genreWeights, recentSwipes }));
+  const getSelectionScore = createSelectionScorer(genreWeights);
+  const favoriteGenre = findRecentFavoriteGenre(cards, recentSwipes);
+  const getBonus = ({ genres }) => (genres.includes(favoriteGenre) ? FACTORS.recentFavorites : 0);
+  return getTopItems(cards, CANDIDATE_COUNT, (card) => getSelectionScore(card) + getBonus(card));
 }

@@ -14,17 +14,15 @@ import { UpgradeSheet } from "../../components/pro/UpgradeSheet";
 import { useBottomClearance } from "../../hooks/useBottomClearance";
 import { useDeck } from "../../hooks/useDeck";
 import { useDisclosure } from "../../hooks/useDisclosure";
-import { useQuota } from "../../hooks/useQuota";
 import { radius, spacing } from "../../theme";
 
 export function DiscoverScreen() {
   const { t } = useTranslation("discover");
-  const { deck, swipeCard, undoSwipe, changeFilter, dismissHint, refreshPool } = useDeck();
-  const { remainingCount } = useQuota("swipes");
+  const { deck, isLimitShown, swipeCard, undoSwipe, changeFilter, dismissHint, refreshPool } =
+    useDeck();
   const bottomClearance = useBottomClearance();
   const filterSheet = useDisclosure();
   const upgradeSheet = useDisclosure();
-  const isLimitShown = deck.wasSwipeRefused && remainingCount === 0;
   const topCard = isLimitShown ? undefined : deck.queue[0];
 
   return (

@@ -1,7 +1,13 @@
 import { EMPTY_DECK_FILTER } from "@backrow/domain/deckFilter";
 import { selectGenreWeights, selectQuota } from "../../../store/accountSelectors";
 import { selectDeck } from "../../../store/deckSlice";
-import { changeDeckFilter, refreshPool, swipeCard, undoLastSwipe } from "../../../store/deckThunks";
+import {
+  changeDeckFilter,
+  dismissSwipeHint,
+  refreshPool,
+  swipeCard,
+  undoLastSwipe,
+} from "../../../store/deckThunks";
 import { setSystemListItem } from "../../../store/libraryActions";
 import { MAX_USED_CARD_COUNT, startDeck } from "../../../store/startDeck";
 import { addCleanup, adminFirestore, waitUntil } from "../../support";
@@ -55,6 +61,16 @@ describe("a restart", () => {
     await openDeck(device);
 
     expect(getDeck(device).filter.type).toBe("show");
+  });
+
+  test("keeps the hint dismissed", async () => {
+    const { device } = await createDeckDevice();
+    await device.store.dispatch(dismissSwipeHint());
+
+    await device.restart();
+    await openDeck(device);
+
+    expect(getDeck(device).hasSeenHint).toBe(true);
   });
 
   test("requests no pool while the saved one is fresh", async () => {

@@ -34,6 +34,21 @@ test("selects the genre that the last three favorites share", () => {
   expect(getNames(createDeck({ cards, recentSwipes }).queue)).toContain("Saw");
 });
 
+test("selects the rarer of two genres that the last three favorites share", () => {
+  const dramas = createCards(10, { genres: ["Drama"], baseScore: 10 });
+  const cards = [...dramas, createCard("Saw", { genres: ["Horror"] })];
+  const recentSwipes = createSwipes(3, "favorite", { genres: ["Drama", "Horror"] });
+
+  expect(getNames(createDeck({ cards, recentSwipes }).queue)).toContain("Saw");
+});
+
+test("gives no bonus to the genre of two favorites", () => {
+  const cards = [...createCards(10, { baseScore: 10 }), createCard("Saw", { genres: ["Horror"] })];
+  const recentSwipes = createSwipes(2, "favorite", { genres: ["Horror"] });
+
+  expect(getNames(createDeck({ cards, recentSwipes }).queue)).not.toContain("Saw");
+});
+
 test("follows five movies with a show", () => {
   const cards = [...createCards(10, { baseScore: 10 }), createCard("Dark", { type: "show" })];
 

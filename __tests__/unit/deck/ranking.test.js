@@ -1,5 +1,5 @@
 import {
-  getGenreSimilarity,
+  createGenreSimilarity,
   getRankScore,
   getTopItems,
   rankCandidates,
@@ -33,7 +33,7 @@ test.each([
   [{}, ["Horror"], 0],
   [{ Horror: 3 }, [], 0],
 ])("gives weights %j and genres %j a similarity of %d", (genreWeights, genres, expected) => {
-  expect(getGenreSimilarity(genreWeights, genres)).toBeCloseTo(expected);
+  expect(createGenreSimilarity(genreWeights)(genres)).toBeCloseTo(expected);
 });
 
 test("returns the top items in descending order", () => {

@@ -41,6 +41,7 @@ export const scenes = {
       await waitForText("90 swipes left");
       await capture("discover-ad");
       await setOnline(false);
+      await capture("discover-ad-offline");
       await press("Save");
       await capture("discover-offline");
     },
@@ -58,8 +59,8 @@ export const scenes = {
     user: {},
     async run({ page, capture, press, waitForText, setOnline }) {
       await press("Filters");
-      await press("Western", "checkbox");
       await capture("discover-filter");
+      await press("Western", "checkbox");
       await press("Korean", "radio");
       await page.getByRole("slider", { name: "Earliest year" }).hover();
       await page.mouse.down();
@@ -98,6 +99,16 @@ export const scenes = {
       await (await pendingRoute).fulfill({ status: 500, json: { error: { status: "INTERNAL" } } });
       await waitForText("Try again");
       await capture("discover-error");
+
+      await page.route(POOL_URL_PATTERN, (route) =>
+        route.fulfill({ json: { result: { cards: [] } } }),
+      );
+      await press("Try again");
+      await press("Change filters");
+      await press("Reset");
+      await press("Show titles");
+      await waitForText("You're all caught up");
+      await capture("discover-finished");
     },
   },
 };

@@ -1,5 +1,5 @@
 /** Keeps scores low while a user has few seeds, so that one save does not decide the whole deck. */
-const SHRINKAGE = 6;
+const SHRINKAGE = 12;
 
 /**
  * Sums the neighbor weights of seeds, each `{ titleId, weight }`. Returns a Map from titleId to
