@@ -10,7 +10,7 @@ import { GameStatusBar } from "./GameStatusBar";
 import { RoundOverlay } from "./RoundOverlay";
 
 /** Leaving ends the round with the score so far. onFinish receives the final round. */
-export function GameRound({ seed, isPractice = false, onScoreChange, onFinish }) {
+export function GameRound({ seed, isPractice = false, topScore, onScoreChange, onFinish }) {
   const { t } = useTranslation("game");
   const bottomClearance = useBottomClearance();
   const { round, elapsedMs, elapsedSeconds, handleTap, handleAssistedTap } = useGameRound({
@@ -29,6 +29,7 @@ export function GameRound({ seed, isPractice = false, onScoreChange, onFinish })
           elapsedMs={elapsedMs}
           elapsedSeconds={elapsedSeconds}
           isPractice={isPractice}
+          topScore={topScore}
           onEnd={endRound}
         />
       }

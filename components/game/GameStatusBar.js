@@ -75,9 +75,18 @@ function TimerBar({ elapsedMs, elapsedSeconds }) {
   );
 }
 
-export function GameStatusBar({ round, elapsedMs, elapsedSeconds, isPractice, onEnd }) {
+function getScoreCaption({ score, isPractice, topScore }) {
+  if (isPractice) return { key: "practice", color: "warning" };
+  if (topScore === undefined) return { key: "round.score", color: "textSecondary" };
+  if (score > topScore) return { key: "round.leading", color: "success" };
+  return { key: "round.toBeat", color: "textSecondary" };
+}
+
+/** topScore is the best submitted score, if there is one. */
+export function GameStatusBar({ round, elapsedMs, elapsedSeconds, isPractice, topScore, onEnd }) {
   const { t } = useTranslation("game");
   const styles = useStyles();
+  const caption = getScoreCaption({ score: round.score, isPractice, topScore });
   return (
     <View style={styles.bar}>
       <View style={styles.row}>
@@ -89,8 +98,8 @@ export function GameStatusBar({ round, elapsedMs, elapsedSeconds, isPractice, on
           accessibilityLabel={t("round.scoreLabel", { score: round.score })}
           style={styles.score}
         >
-          <Text variant="overline" color={isPractice ? "warning" : "textSecondary"}>
-            {isPractice ? t("practice") : t("round.score")}
+          <Text variant="overline" color={caption.color}>
+            {t(caption.key, { topScore })}
           </Text>
           <Text variant="display" allowFontScaling={false} style={styles.digits}>
             {round.score}

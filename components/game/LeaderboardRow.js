@@ -6,6 +6,7 @@ import { CINEMA_COLORS, MEDAL_COLORS } from "../../theme/polls";
 import { getShortName } from "../../utils/pollText";
 import { Avatar } from "../common/Avatar";
 import { Card } from "../common/Card";
+import { Icon } from "../common/Icon";
 import { Poster } from "../common/Poster";
 import { Text } from "../common/Text";
 
@@ -60,7 +61,11 @@ export function LeaderboardRow({ user, entry, rank, pendingText }) {
         </Text>
       )}
       <View style={styles.pick}>
-        {entry && <Poster title={entry.title} width={34} borderRadius={6} />}
+        {entry ? (
+          <Poster title={entry.title} width={34} borderRadius={6} />
+        ) : (
+          <Icon name="help" size={18} color="placeholder" />
+        )}
       </View>
     </Card>
   );
@@ -89,5 +94,12 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.inset,
   },
   texts: { flex: 1 },
-  pick: { width: 34, height: 51, borderRadius: 6, backgroundColor: colors.inset },
+  pick: {
+    width: 34,
+    height: 51,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: 6,
+    backgroundColor: colors.inset,
+  },
 }));

@@ -3,14 +3,13 @@ import { useAccount } from "../../hooks/useAccount";
 import { formatDateTime } from "../../utils/format";
 import { findResponse } from "../../utils/pollResponses";
 import { formatQuestion, formatWinningResult } from "../../utils/pollText";
-import { FeatureCard } from "../common/FeatureCard";
 import { Header } from "../common/Header";
 import { Screen } from "../common/Screen";
 import { SectionHeader } from "../common/SectionHeader";
-import { Text } from "../common/Text";
 import { Leaderboard } from "../game/Leaderboard";
 import { WhereToWatch } from "../title/WhereToWatch";
 import { LogWinnerButton } from "./LogWinnerButton";
+import { NoWinnerBanner } from "./NoWinnerBanner";
 import { SameGroupCard } from "./SameGroupCard";
 import { TieRule } from "./TieRule";
 import { VoteTally } from "./VoteTally";
@@ -43,16 +42,7 @@ export function ClosedPoll({ poll, responses }) {
           <WhereToWatch titleId={winnerTitle.id} />
         </>
       ) : (
-        <FeatureCard
-          gradient="night"
-          icon="moon"
-          title={t("winner.none")}
-          subtitle={t(`modes.${mode}.noWinner`)}
-        >
-          <Text variant="bodyStrong" color="onFill">
-            {formatQuestion(poll)}
-          </Text>
-        </FeatureCard>
+        <NoWinnerBanner poll={poll} />
       )}
       {mode === "vote" ? (
         <>

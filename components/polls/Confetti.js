@@ -12,13 +12,17 @@ import { CONFETTI_COLORS } from "../../theme/polls";
 const BURST_DURATION_MS = 1400;
 const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));
 
+/** Pieces land at least this far to either side, clear of the poster or score in the centre. */
+const CLEARANCE = 78;
+
 // The golden angle spreads the pieces evenly without a random number generator.
 const PIECES = range(34).map((index) => {
-  const distance = 92 + index * 2.6;
+  const distance = 16 * Math.sqrt(index + 1);
+  const x = Math.cos(index * GOLDEN_ANGLE) * distance;
   return {
     index,
-    x: Math.cos(index * GOLDEN_ANGLE) * distance,
-    y: Math.sin(index * GOLDEN_ANGLE) * distance * 0.55,
+    x: x + Math.sign(x) * CLEARANCE,
+    y: Math.sin(index * GOLDEN_ANGLE) * distance * 0.85,
     degrees: 360 + index * 47,
     shape: {
       width: 6,

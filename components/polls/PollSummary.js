@@ -9,12 +9,21 @@ import { ProgressBar } from "../common/ProgressBar";
 import { Text } from "../common/Text";
 import { PollCountdown } from "./PollCountdown";
 
+/** More names than this take the full width, below the countdown. */
+const MAX_INLINE_NAME_COUNT = 3;
+
 export function PollSummary({ poll, pendingUsers }) {
   const { t } = useTranslation("polls", { keyPrefix: `modes.${poll.mode}` });
   const { userId } = useAccount();
   const total = poll.participants.length;
   const count = total - pendingUsers.length;
   const names = pendingUsers.map((user) => getShortName(user, userId)).join(", ");
+  const isInline = pendingUsers.length <= MAX_INLINE_NAME_COUNT;
+  const pendingText = (
+    <Text variant="small" color="onFill">
+      {pendingUsers.length > 0 ? t("waiting", { names }) : t("complete")}
+    </Text>
+  );
 
   return (
     <FeatureCard gradient={POLL_MODE_STYLES[poll.mode].gradient}>
@@ -27,12 +36,11 @@ export function PollSummary({ poll, pendingUsers }) {
             {t("progress", { count, total })}
           </Text>
           <ProgressBar progress={count / total} color="onFill" height={6} />
-          <Text variant="small" color="onFill">
-            {pendingUsers.length > 0 ? t("waiting", { names }) : t("complete")}
-          </Text>
+          {isInline && pendingText}
         </View>
         <PollCountdown closesAt={poll.closesAt} />
       </View>
+      {!isInline && pendingText}
     </FeatureCard>
   );
 }

@@ -37,11 +37,11 @@ export const DEMO_POLLS = [
     group: ["theo", "maya", "priya", "jonas", "amara"],
     candidates: ["Interstellar", "Dune: Part Two", "Jurassic Park"],
     responses: [
-      ["theo", "Dune: Part Two"],
-      ["maya", "Dune: Part Two"],
-      ["priya", "Jurassic Park"],
+      ["theo", "Jurassic Park"],
+      ["maya", "Jurassic Park"],
+      ["priya", "Dune: Part Two"],
       ["jonas", "Interstellar"],
-      ["amara", "Dune: Part Two"],
+      ["amara", "Jurassic Park"],
     ],
   },
   {

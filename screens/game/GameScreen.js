@@ -1,3 +1,4 @@
+import { rankGameEntries } from "@backrow/domain/polls";
 import { useState } from "react";
 import { useDispatch } from "react-redux";
 import { showErrorToast } from "../../components/common/toast";
@@ -39,6 +40,7 @@ export function GameScreen({ route }) {
     return (
       <GameRound
         seed={pollId}
+        topScore={rankGameEntries(entries ?? [])[0]?.score}
         onScoreChange={(score) => dispatch(saveScore(pollId, score)).catch(showErrorToast)}
         onFinish={(round) => setPhase({ name: "result", round })}
       />

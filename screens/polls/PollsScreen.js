@@ -16,12 +16,20 @@ import { usePolls } from "../../hooks/usePolls";
 import { useQuota } from "../../hooks/useQuota";
 import { spacing } from "../../theme";
 
+const EMPTY_ICONS = {
+  open: "moon-outline",
+  closed: "trophy-outline",
+  offline: "cloud-offline-outline",
+};
+
 export function PollsScreen({ navigation }) {
   const { t } = useTranslation("polls");
   const { remainingCount } = useQuota("polls");
   const [state, setState] = useState("open");
   const pages = { open: usePolls("open"), closed: usePolls("closed") };
   const page = pages[state];
+  const hasOfflineError = page.error?.code === "offline" && page.polls.length === 0;
+  const emptyKind = hasOfflineError ? "offline" : state;
   const latestPoll = maxBy(
     [...pages.open.polls, ...pages.closed.polls].filter((poll) => poll.participants.length > 1),
     (poll) => poll.createdAt,
@@ -48,13 +56,13 @@ export function PollsScreen({ navigation }) {
         renderItem={({ item }) => <PollCard poll={item} />}
         isLoading={page.isLoading}
         isLoadingMore={page.isLoadingMore}
-        error={page.error}
+        error={hasOfflineError ? undefined : page.error}
         onRetry={page.refetch}
         onEndReached={page.loadMore}
         skeleton={<SkeletonRows variant="card" count={3} />}
         header={
           <View style={styles.header}>
-            <OfflineBar message={t("offline")} />
+            {!hasOfflineError && <OfflineBar message={t("offline")} />}
             {latestPoll && <SameGroupCard poll={latestPoll} />}
             <SegmentedControl
               value={state}
@@ -68,10 +76,10 @@ export function PollsScreen({ navigation }) {
         }
         emptyState={
           <EmptyState
-            icon={state === "open" ? "moon-outline" : "trophy-outline"}
+            icon={EMPTY_ICONS[emptyKind]}
             color="pro"
-            title={t(`list.empty.${state}.title`)}
-            message={t(`list.empty.${state}.message`)}
+            title={t(`list.empty.${emptyKind}.title`)}
+            message={t(`list.empty.${emptyKind}.message`)}
           />
         }
       />

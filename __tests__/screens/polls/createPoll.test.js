@@ -31,6 +31,14 @@ async function openFormAndInvite() {
   return app;
 }
 
+async function openPollsOffline() {
+  const app = await renderApp({ user: host });
+  await app.findByRole("button", { name: "Tonight" });
+  await app.setOnline(false);
+  await press(app, "Tonight");
+  return app;
+}
+
 function readOpenPolls() {
   return readAdminCollection("polls", { hostId: host.uid, state: "open" });
 }
@@ -111,11 +119,24 @@ test("shows the upgrade prompt after two polls in a week", async () => {
 });
 
 test("says that polls need a connection when offline", async () => {
-  const app = await renderApp({ user: host });
-  await app.findByRole("button", { name: "Tonight" });
-  await app.setOnline(false);
-
-  await press(app, "Tonight");
+  const app = await openPollsOffline();
 
   expect(await app.findByText("Polls need a connection")).toBeOnTheScreen();
+});
+
+test("loads the polls when the connection returns", async () => {
+  const app = await openPollsOffline();
+  await app.findByText("Polls need a connection");
+
+  await app.setOnline(true);
+
+  expect(await app.findByText("What shall we watch?")).toBeOnTheScreen();
+});
+
+test("starts a poll with the title from Title Detail", async () => {
+  const app = await renderApp({ user: host, path: `title/${HEAT_ID}` });
+
+  await press(app, "Start poll with this");
+
+  expect(await app.findByRole("button", { name: "Remove Heat" })).toBeOnTheScreen();
 });

@@ -3,7 +3,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { readSavedScore } from "../../../services/gameAttempts";
 import { createTestUser, waitUntil } from "../../support";
 import { playRound, startRound } from "../../support/game";
-import { ALIEN_ID, createServerUser } from "../../support/library";
+import { ALIEN_ID, HEAT_ID, createServerUser } from "../../support/library";
 import { createGamePoll, readGameEntry } from "../../support/polls";
 import { renderApp } from "../../support/renderApp";
 
@@ -11,8 +11,12 @@ let user, pollId, app;
 
 beforeEach(async () => {
   user = await createTestUser();
-  const responses = [{ user, titleId: ALIEN_ID }];
-  pollId = await createGamePoll({ host: user, invitees: [await createServerUser()], responses });
+  const [leader, invitee] = await Promise.all([createServerUser(), createServerUser()]);
+  const responses = [
+    { user, titleId: ALIEN_ID },
+    { user: leader, titleId: HEAT_ID, score: 40 },
+  ];
+  pollId = await createGamePoll({ host: user, invitees: [leader, invitee], responses });
   app = await renderApp({ user, path: `polls/${pollId}` });
 });
 
@@ -59,6 +63,14 @@ test("a screen reader's activation catches a poster", async () => {
   fireEvent(app.getByRole("button", { name: "Falling posters" }), "accessibilityAction");
 
   expect(await app.findByLabelText("Score 2")).toBeOnTheScreen();
+});
+
+test("shows the score to beat during the round", async () => {
+  await pressButton("Play for it");
+
+  await startRound(app);
+
+  expect(app.getByText("40 to beat")).toBeOnTheScreen();
 });
 
 test("leaving midway submits the score so far", async () => {

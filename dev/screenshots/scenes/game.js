@@ -47,6 +47,11 @@ export const scenes = {
     async run({ page, capture, press, waitForText }) {
       await waitForText("Play for it");
       await capture("game-pick");
+      await press("Change your pick");
+      await page.getByRole("searchbox").fill("alien");
+      await waitForText("Aliens");
+      await capture("game-pick-search");
+      await press("Close");
       await press("Play for it");
       await waitForText("Dodge spoilers");
       await capture("game-rules");
@@ -76,6 +81,9 @@ export const scenes = {
       await press("Try again");
       await waitForText("Back to the poll");
       await capture("game-result");
+      await press("Back to the poll");
+      await waitForText("Locked");
+      await capture("game-locked");
     },
   },
 };
