@@ -24,7 +24,7 @@ export function SimilarTitles({ titleId }) {
 
   return (
     <View style={styles.section}>
-      <SectionHeader icon="albums" title={t("similar.title")} />
+      <SectionHeader title={t("similar.title")} />
       {titles && (
         <PosterRail
           titles={titles}
