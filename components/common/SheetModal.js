@@ -37,6 +37,7 @@ export function SheetModal({ isVisible, onClose, onClosed, children }) {
       backdropTransitionOutTiming={durations.sheet}
       backdropColor={colors.scrim}
       backdropOpacity={0.62}
+      deviceWidth={frame.width}
       deviceHeight={frame.height}
       statusBarTranslucent
       navigationBarTranslucent

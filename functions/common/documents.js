@@ -2,6 +2,9 @@ import { chunk } from "es-toolkit";
 
 export const MAX_BATCH_SIZE = 500;
 
+/** The most values that Firestore accepts in an `in` filter. */
+export const MAX_IN_FILTER_SIZE = 30;
+
 /** Returns a snapshot's fields with its id, or null when the document does not exist. */
 export function getDocument(snapshot) {
   return snapshot.exists ? { ...snapshot.data(), id: snapshot.id } : null;
@@ -9,6 +12,20 @@ export function getDocument(snapshot) {
 
 export async function readDocument(firestore, path) {
   return getDocument(await firestore.doc(path).get());
+}
+
+export async function readDocuments(query) {
+  return (await query.get()).docs.map(getDocument);
+}
+
+/** Returns the documents of query whose titleId is one of titleIds. */
+export async function readDocumentsOfTitles(query, titleIds) {
+  const pages = await Promise.all(
+    chunk(titleIds, MAX_IN_FILTER_SIZE).map((ids) =>
+      readDocuments(query.where("titleId", "in", ids)),
+    ),
+  );
+  return pages.flat();
 }
 
 /**

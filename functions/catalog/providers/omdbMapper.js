@@ -21,6 +21,10 @@ export function getMovieId(imdbId) {
   return `omdb:${imdbId}`;
 }
 
+export function getMovieImdbId(movieId) {
+  return movieId.replace("omdb:", "");
+}
+
 /** Maps an OMDb record to a title. Returns null for a series, an adult film or an undated film. */
 export function mapOmdbMovie(response) {
   const record = omitBy(response, (value) => value === "N/A");

@@ -1,25 +1,21 @@
 import { pick, zipObject } from "es-toolkit";
 import { Timestamp } from "firebase-admin/firestore";
-import { getDocument, readDocument } from "../../common/documents.js";
-
-export async function readQuery(query) {
-  return (await query.get()).docs.map(getDocument);
-}
+import { readDocument, readDocuments } from "../../common/documents.js";
 
 async function readLists(firestore, userId) {
   const lists = firestore.collection("lists");
-  const memberLists = await readQuery(lists.where("memberIds", "array-contains", userId));
+  const memberLists = await readDocuments(lists.where("memberIds", "array-contains", userId));
   return Promise.all(
     memberLists.map(async (list) => ({
       ...list,
-      items: await readQuery(lists.doc(list.id).collection("items").orderBy("position")),
+      items: await readDocuments(lists.doc(list.id).collection("items").orderBy("position")),
     })),
   );
 }
 
 async function readPolls(firestore, userId) {
   const query = firestore.collection("polls").where("participantIds", "array-contains", userId);
-  const polls = await readQuery(query);
+  const polls = await readDocuments(query);
   return Promise.all(
     polls.map(async (poll) => ({
       ...poll,
@@ -32,7 +28,7 @@ async function readPolls(firestore, userId) {
 /** Returns everything that the user created or was sent, by section. */
 export async function readAccountData(firestore, userId) {
   const readOwned = (collection, field) =>
-    readQuery(firestore.collection(collection).where(field, "==", userId));
+    readDocuments(firestore.collection(collection).where(field, "==", userId));
   const reads = {
     account: readDocument(firestore, `users/${userId}`),
     profile: readDocument(firestore, `profiles/${userId}`),
@@ -47,10 +43,10 @@ export async function readAccountData(firestore, userId) {
     blocks: readOwned("blocks", "blockerId"),
     reports: readOwned("reports", "reporterId"),
     activity: readOwned("activity", "actorId"),
-    comments: readQuery(firestore.collectionGroup("comments").where("authorId", "==", userId)),
+    comments: readDocuments(firestore.collectionGroup("comments").where("authorId", "==", userId)),
     sentInvites: readOwned("invites", "fromId"),
     receivedInvites: readOwned("invites", "toId"),
-    inbox: readQuery(firestore.collection(`users/${userId}/inbox`)),
+    inbox: readDocuments(firestore.collection(`users/${userId}/inbox`)),
     polls: readPolls(firestore, userId),
     aiRequests: readOwned("aiRequests", "userId"),
     imports: readOwned("importJobs", "userId"),

@@ -1,32 +1,34 @@
 import { AppError } from "@backrow/domain/errors";
 import { getListId, getListPath } from "@backrow/domain/paths";
 import { uniq } from "es-toolkit";
+import { readDocuments } from "../../common/documents.js";
 import { getCalendarDate } from "../calendarDate.js";
-import { readAccountData, readQuery, writeAccountJson } from "./accountData.js";
+import { readAccountData, writeAccountJson } from "./accountData.js";
 import { writeHistoryCsv, writeWatchlistCsv } from "./libraryCsv.js";
 
-/** Returns the catalog titles of documents, or throws "export-empty" when there are none. */
-function readTitles(catalog, documents) {
+/** Returns the catalog's shows among documents, or throws "export-empty" when documents is empty. */
+function readShows(catalog, documents) {
   if (documents.length === 0) {
     throw new AppError("export-empty", "There are no documents to export");
   }
-  return catalog.getTitles(uniq(documents.map((document) => document.titleId)));
+  const showDocuments = documents.filter(({ title }) => title.type === "show");
+  return catalog.getTitles(uniq(showDocuments.map((document) => document.titleId)));
 }
 
 async function exportHistory({ firestore, catalog }, { userId }) {
   const [entries, reviews] = await Promise.all(
     ["watchEntries", "reviews"].map((collection) =>
-      readQuery(firestore.collection(collection).where("userId", "==", userId)),
+      readDocuments(firestore.collection(collection).where("userId", "==", userId)),
     ),
   );
-  const titlesById = await readTitles(catalog, [...entries, ...reviews]);
-  return writeHistoryCsv({ entries, reviews, titlesById });
+  const showsById = await readShows(catalog, [...entries, ...reviews]);
+  return writeHistoryCsv({ entries, reviews, showsById });
 }
 
 async function exportWatchlist({ firestore, catalog }, { userId }) {
   const list = firestore.doc(getListPath(getListId(userId, "want")));
-  const items = await readQuery(list.collection("items"));
-  return writeWatchlistCsv({ items, titlesById: await readTitles(catalog, items) });
+  const items = await readDocuments(list.collection("items"));
+  return writeWatchlistCsv({ items, showsById: await readShows(catalog, items) });
 }
 
 async function exportAccount({ firestore, getNow }, { userId, token }) {

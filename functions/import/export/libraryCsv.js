@@ -1,5 +1,6 @@
 import { stringify } from "csv-stringify/sync";
 import { groupBy, keyBy, sortBy } from "es-toolkit";
+import { getMovieImdbId } from "../../catalog/providers/omdbMapper.js";
 import { escapeFormula } from "../formulas.js";
 
 // Letterboxd reads Title to Review and ignores the rest. It may read a byte-order mark as part of
@@ -18,13 +19,13 @@ const COLUMNS = [
   "Status",
 ];
 
-function writeCsv(rows, titlesById) {
+function writeCsv(rows, showsById) {
   const records = rows.map(({ title, review, ...cells }) => ({
     ...cells,
     Type: title.type,
     Title: title.name,
     Year: title.year,
-    imdbID: titlesById.get(title.id)?.imdbId,
+    imdbID: title.type === "movie" ? getMovieImdbId(title.id) : showsById.get(title.id)?.imdbId,
     Rating: review?.stars,
     Review: review?.text,
     Spoiler: review?.hasSpoiler,
@@ -52,8 +53,8 @@ function buildViewingRows(entries, review) {
   }));
 }
 
-/** titlesById supplies IMDb ids, which the embedded summaries lack. */
-export function writeHistoryCsv({ entries, reviews, titlesById }) {
+/** showsById supplies IMDb ids, which the embedded summaries lack. */
+export function writeHistoryCsv({ entries, reviews, showsById }) {
   const reviewsByTitleId = keyBy(reviews, (review) => review.titleId);
   const entriesByTitleId = groupBy(sortBy(entries, ["watchedAt"]), (entry) => entry.titleId);
   const viewingRows = Object.entries(entriesByTitleId).flatMap(([titleId, titleEntries]) =>
@@ -62,10 +63,10 @@ export function writeHistoryCsv({ entries, reviews, titlesById }) {
   const reviewRows = reviews
     .filter((review) => !entriesByTitleId[review.titleId])
     .map((review) => ({ title: review.title, review, Status: "reviewed" }));
-  return writeCsv([...viewingRows, ...reviewRows], titlesById);
+  return writeCsv([...viewingRows, ...reviewRows], showsById);
 }
 
-export function writeWatchlistCsv({ items, titlesById }) {
+export function writeWatchlistCsv({ items, showsById }) {
   const rows = sortBy(items, ["position"]).map(({ title }) => ({ title, Status: "watchlist" }));
-  return writeCsv(rows, titlesById);
+  return writeCsv(rows, showsById);
 }

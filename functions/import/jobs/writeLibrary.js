@@ -10,9 +10,9 @@ import { buildReview } from "@backrow/domain/reviews";
 import { buildWatchEntry } from "@backrow/domain/watchEntries";
 import { tz } from "@date-fns/tz";
 import { parseISO } from "date-fns/parseISO";
-import { chunk, mapValues, memoize } from "es-toolkit";
+import { chunk, compact, mapValues, memoize, uniq } from "es-toolkit";
 import { FieldValue } from "firebase-admin/firestore";
-import { MAX_BATCH_SIZE } from "../../common/documents.js";
+import { MAX_BATCH_SIZE, readDocuments, readDocumentsOfTitles } from "../../common/documents.js";
 import { refreshListSummary } from "../../library/listSummary.js";
 import { deleteWithTombstone } from "../../library/tombstones.js";
 import { planImport } from "../planImport.js";
@@ -20,6 +20,9 @@ import { planImport } from "../planImport.js";
 // Every batch also updates the job, and a delete also writes a tombstone.
 const CREATES_PER_BATCH = MAX_BATCH_SIZE - 1;
 const DELETES_PER_BATCH = Math.floor(CREATES_PER_BATCH / 2);
+
+/** For more titles, reading the whole library is faster than one query per 30 of them. */
+export const MAX_QUERIED_TITLE_COUNT = 300;
 
 function getLibraryQueries(firestore, userId) {
   return {
@@ -29,17 +32,22 @@ function getLibraryQueries(firestore, userId) {
   };
 }
 
-async function readLibrary(firestore, userId) {
+/** Returns the user's library, or at least the part of it that concerns titleIds. */
+async function readLibrary(firestore, userId, titleIds) {
   const queries = getLibraryQueries(firestore, userId);
+  const readQuery = (query) =>
+    titleIds.length > MAX_QUERIED_TITLE_COUNT
+      ? readDocuments(query)
+      : readDocumentsOfTitles(query, titleIds);
   const [entries, reviews, items] = await Promise.all([
-    queries.entries.select("titleId", "watchedAt").get(),
-    queries.reviews.select("titleId").get(),
-    queries.wantToWatch.select().get(),
+    readQuery(queries.entries.select("titleId", "watchedAt")),
+    readQuery(queries.reviews.select("titleId")),
+    readQuery(queries.wantToWatch.select("titleId")),
   ]);
   return {
-    entries: entries.docs.map((snapshot) => snapshot.data()),
-    reviewedTitleIds: reviews.docs.map((snapshot) => snapshot.get("titleId")),
-    wantToWatchTitleIds: items.docs.map((snapshot) => snapshot.id),
+    entries,
+    reviewedTitleIds: reviews.map((review) => review.titleId),
+    wantToWatchTitleIds: items.map((item) => item.titleId),
   };
 }
 
@@ -81,7 +89,8 @@ function buildDocuments(plan, { userId, createdAt, timeZone, includesRatings, ad
  */
 export async function addToLibrary(firestore, lease, rows) {
   const { job } = lease;
-  const library = await readLibrary(firestore, job.userId);
+  const titleIds = uniq(compact(rows.map((row) => row.title?.id)));
+  const library = await readLibrary(firestore, job.userId, titleIds);
   const plan = planImport(rows, { today: job.importDate, library });
   const documents = buildDocuments(plan, job);
   let completedCount = 0;
