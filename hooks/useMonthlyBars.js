@@ -16,7 +16,7 @@ export function useMonthlyBars(yearOffset = 0) {
     { skip: !useIsFocused() },
   );
 
-  return months.map((month) => {
+  const bars = months.map((month) => {
     const count = countsByMonth?.[month] ?? 0;
     return {
       key: month,
@@ -25,4 +25,5 @@ export function useMonthlyBars(yearOffset = 0) {
       accessibilityLabel: `${formatMonth(month)}: ${t("titleCount", { count })}`,
     };
   });
+  return { bars, isLoading: !countsByMonth };
 }

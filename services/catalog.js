@@ -1,5 +1,6 @@
 import { getAvailabilityId } from "@backrow/domain/availability";
 import { AppError } from "@backrow/domain/errors";
+import { titleIdSchema } from "@backrow/domain/titles";
 import { noop } from "es-toolkit";
 import { collection, doc, documentId, query, where } from "firebase/firestore";
 import { callFunction } from "./callFunction";
@@ -11,6 +12,12 @@ export function searchTitles(firebase, input) {
 
 /** A show's cast is empty until the server has fetched it. It then arrives in a later snapshot. */
 export function subscribeToTitle(firebase, titleId, onData, onError) {
+  // titleId can come from a deep link, and doc() throws on one that contains a slash.
+  if (!titleIdSchema.safeParse(titleId).success) {
+    onError(new AppError("title-not-found", `titleId is malformed, received ${titleId}`));
+    return noop;
+  }
+
   function handleTitle(title) {
     if (!title) {
       onError(new AppError("title-not-found", `titles/${titleId} does not exist`));

@@ -1,4 +1,5 @@
 import { act } from "@testing-library/react-native";
+import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { STAR_CELL_WIDTH } from "../../components/reviews/StarInput";
 import { readAdminCollection } from "./admin";
@@ -34,9 +35,9 @@ function getStarOffset(stars) {
 }
 
 export function tapStars(stars) {
-  return act(async () =>
-    fireGestureHandler(getByGestureTestId("star-tap"), [{ x: getStarOffset(stars) }]),
-  );
+  const x = getStarOffset(stars);
+  const events = [State.BEGAN, State.ACTIVE, State.END].map((state) => ({ state, x }));
+  return act(async () => fireGestureHandler(getByGestureTestId("star-tap"), events));
 }
 
 export function dragStars(startStars, endStars) {

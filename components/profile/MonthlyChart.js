@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useMonthlyBars } from "../../hooks/useMonthlyBars";
 import { formatMonth } from "../../utils/months";
 import { IconButton } from "../common/IconButton";
+import { Skeleton } from "../common/Skeleton";
 import { Text } from "../common/Text";
 import { BarChart } from "./BarChart";
 import { ChartCard } from "./ChartCard";
@@ -11,7 +12,7 @@ import { ChartCard } from "./ChartCard";
 export function MonthlyChart({ firstMonth, undatedCount }) {
   const { t } = useTranslation("profile");
   const [yearOffset, setYearOffset] = useState(0);
-  const bars = useMonthlyBars(yearOffset);
+  const { bars, isLoading } = useMonthlyBars(yearOffset);
   const hasEarlierMonths = firstMonth !== null && firstMonth < bars[0].key;
 
   return (
@@ -38,7 +39,7 @@ export function MonthlyChart({ firstMonth, undatedCount }) {
         </>
       }
     >
-      <BarChart bars={bars} height={110} color="accent" />
+      {isLoading ? <Skeleton height={150} /> : <BarChart bars={bars} height={110} color="accent" />}
       {undatedCount > 0 && (
         <Text variant="small" color="textSecondary">
           {t("statistics.undated", { count: undatedCount })}

@@ -9,16 +9,19 @@ import { FeatureCard } from "../common/FeatureCard";
 import { Text } from "../common/Text";
 import { BarChart } from "./BarChart";
 
+const MAX_DISPLAY_LENGTH = 3;
+
 /** The Profile tab's summary of the statistics, which opens them. */
 export function TotalsCard({ totals: { movieCount, showCount, movieMinutes } }) {
   const { t } = useTranslation("profile");
   const navigation = useNavigation();
-  const bars = useMonthlyBars();
+  const { bars } = useMonthlyBars();
   const counts = { movies: movieCount, shows: showCount, hours: minutesToHours(movieMinutes) };
   const totals = Object.entries(counts).map(([name, count]) => ({
     valueText: formatCount(count),
     label: t(`totals.${name}`, { count }),
   }));
+  const hasLongTotal = totals.some(({ valueText }) => valueText.length > MAX_DISPLAY_LENGTH);
 
   return (
     <FeatureCard
@@ -30,7 +33,7 @@ export function TotalsCard({ totals: { movieCount, showCount, movieMinutes } }) 
       <View style={styles.totals}>
         {totals.map(({ valueText, label }) => (
           <View key={label} style={styles.total}>
-            <Text variant="display" color="onFill">
+            <Text variant={hasLongTotal ? "title" : "display"} color="onFill">
               {valueText}
             </Text>
             <Text variant="small" weight="semiBold" color="onFill">

@@ -1,11 +1,13 @@
 import { MAX_REVIEW_LENGTH } from "@backrow/domain/reviews";
+import { useRef, useState } from "react";
 import { Controller, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { createStyles, spacing } from "../../theme";
 import { formatTitleMeta } from "../../utils/format";
 import { Card } from "../common/Card";
 import { FormField } from "../common/FormField";
+import { OfflineBar } from "../common/OfflineBar";
 import { Poster } from "../common/Poster";
 import { RowGroup } from "../common/RowGroup";
 import { SwitchRow } from "../common/SwitchRow";
@@ -29,9 +31,30 @@ export function ReviewFields({ control, title, isWatched }) {
   const { t } = useTranslation("title");
   const styles = useStyles();
   const shouldLog = useWatch({ control, name: "shouldLog" });
+  const scrollViewRef = useRef(null);
+  const textOffsetRef = useRef(0);
+  const [isTextFocused, setIsTextFocused] = useState(false);
+
+  // The keyboard shrinks the scroll view, and iOS does not scroll a multiline input into view.
+  function revealFocusedText() {
+    if (isTextFocused) {
+      scrollViewRef.current.scrollTo({ y: textOffsetRef.current });
+    }
+  }
+
+  function storeTextOffset({ nativeEvent }) {
+    textOffsetRef.current = nativeEvent.layout.y;
+  }
 
   return (
-    <>
+    <ScrollView
+      ref={scrollViewRef}
+      onLayout={revealFocusedText}
+      keyboardShouldPersistTaps="handled"
+      showsVerticalScrollIndicator={false}
+      contentContainerStyle={styles.content}
+    >
+      <OfflineBar message={t("offline")} />
       <Card style={styles.card}>
         <View style={styles.title}>
           <Poster title={title} width={44} />
@@ -46,16 +69,20 @@ export function ReviewFields({ control, title, isWatched }) {
         </View>
         <RatingField control={control} />
       </Card>
-      <FormField
-        control={control}
-        name="text"
-        label={t("review.text")}
-        placeholder={t("review.placeholder")}
-        errorMessage={t("review.tooLong", { count: MAX_REVIEW_LENGTH })}
-        maxLength={MAX_REVIEW_LENGTH}
-        multiline
-        hasCounter
-      />
+      <View onLayout={storeTextOffset}>
+        <FormField
+          control={control}
+          name="text"
+          label={t("review.text")}
+          placeholder={t("review.placeholder")}
+          errorMessage={t("review.tooLong", { count: MAX_REVIEW_LENGTH })}
+          maxLength={MAX_REVIEW_LENGTH}
+          multiline
+          hasCounter
+          onFocus={() => setIsTextFocused(true)}
+          onBlur={() => setIsTextFocused(false)}
+        />
+      </View>
       <RowGroup>
         <SwitchField
           control={control}
@@ -83,11 +110,12 @@ export function ReviewFields({ control, title, isWatched }) {
           />
         )}
       </RowGroup>
-    </>
+    </ScrollView>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
+  content: { gap: spacing.lg, padding: spacing.gutter, paddingTop: 0 },
   card: { gap: spacing.sm, padding: spacing.md },
   title: {
     flexDirection: "row",

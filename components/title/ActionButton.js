@@ -31,7 +31,7 @@ export function ActionButton({ icon, color, label, isActive, ...pressableProps }
 }
 
 const styles = StyleSheet.create({
-  button: { flexGrow: 1, flexShrink: 1, minWidth: 60, alignItems: "center", gap: 6 },
+  button: { flex: 1, alignItems: "center", gap: 6 },
   tile: {
     width: 46,
     height: 46,

@@ -19,7 +19,7 @@ export function CastRail({ names }) {
               user={{ displayName, avatarColor: AVATAR_COLORS[index % AVATAR_COLORS.length] }}
               size={60}
             />
-            <Text variant="caption" align="center" numberOfLines={3}>
+            <Text variant="caption" align="center" numberOfLines={2}>
               {displayName}
             </Text>
           </View>

@@ -59,7 +59,8 @@ export function TitleActions({ title, onAddEntry, onEditEntry }) {
       <ActionButton
         icon={watched.icon}
         color={watched.color}
-        label={t(isWatched ? "actions.watched" : "actions.markWatched")}
+        label={t("actions.watched")}
+        accessibilityLabel={t(isWatched ? "actions.watched" : "actions.markWatched")}
         accessibilityHint={isWatched ? t("actions.watchedHint") : undefined}
         isActive={isWatched}
         onPress={isWatched ? onAddEntry : logToday}

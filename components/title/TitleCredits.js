@@ -2,6 +2,7 @@ import { compact } from "es-toolkit";
 import { useTranslation } from "react-i18next";
 import { Row } from "../common/Row";
 import { RowGroup } from "../common/RowGroup";
+import { Section } from "./Section";
 
 export function TitleCredits({ title: { directors, networks, language } }) {
   const { t } = useTranslation("title");
@@ -13,15 +14,17 @@ export function TitleCredits({ title: { directors, networks, language } }) {
   if (credits.length === 0) return null;
 
   return (
-    <RowGroup>
-      {credits.map(({ kind, icon, names }) => (
-        <Row
-          key={kind}
-          icon={icon}
-          label={names.join(", ")}
-          description={t(`credits.${kind}`, { count: names.length })}
-        />
-      ))}
-    </RowGroup>
+    <Section title={t("credits.title")}>
+      <RowGroup>
+        {credits.map(({ kind, icon, names }) => (
+          <Row
+            key={kind}
+            icon={icon}
+            label={names.join(", ")}
+            description={t(`credits.${kind}`, { count: names.length })}
+          />
+        ))}
+      </RowGroup>
+    </Section>
   );
 }

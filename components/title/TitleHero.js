@@ -65,6 +65,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.poster,
     boxShadow: shadows.floating,
   },
-  texts: { flex: 1, justifyContent: "flex-end", gap: spacing.xs, paddingTop: spacing.xxl },
+  texts: { flex: 1, justifyContent: "flex-end", gap: spacing.xs, paddingTop: 56 },
   genres: { flexDirection: "row", flexWrap: "wrap", gap: 6, marginTop: spacing.xs },
 });

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Animated, { interpolate, useAnimatedStyle } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { shareTitleLink } from "../../services/titleSharing";
+import { shareLink } from "../../services/linkSharing";
 import { createStyles, spacing } from "../../theme";
 import { IconButton } from "../common/IconButton";
 import { Text } from "../common/Text";
@@ -28,7 +28,7 @@ export function TitleTopBar({ title, scrollOffset }) {
   const nameStyle = useFadeInStyle(scrollOffset, NAME_FADE_OFFSETS);
 
   function shareTitle() {
-    shareTitleLink(title.id, t("shareMessage", { name: title.name })).catch(showErrorToast);
+    shareLink(`title/${title.id}`, t("shareMessage", { name: title.name })).catch(showErrorToast);
   }
 
   return (

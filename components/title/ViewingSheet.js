@@ -1,8 +1,10 @@
 import { UNDO_WINDOW_MS } from "@backrow/domain/mutations/schema";
 import { useTranslation } from "react-i18next";
+import { useDispatch } from "react-redux";
 import { useLibraryActions } from "../../hooks/useLibraryActions";
 import { useTitleStatus } from "../../hooks/useTitleStatus";
 import { playHaptic } from "../../services/haptics";
+import { undoMutation } from "../../store/outboxSlice";
 import { formatCalendarDate } from "../../utils/format";
 import { Button } from "../common/Button";
 import { Sheet } from "../common/Sheet";
@@ -12,6 +14,7 @@ import { WatchDateField } from "./WatchDateField";
 function DraftSheet({ isVisible, onClose, draft, onChangeDraft }) {
   const { title, entry, watchedAt, error } = draft;
   const { t } = useTranslation("title");
+  const dispatch = useDispatch();
   const { entries } = useTitleStatus(title.id);
   const { addWatchEntry, moveWatchEntry, deleteWatchEntry } = useLibraryActions();
 
@@ -32,13 +35,25 @@ function DraftSheet({ isVisible, onClose, draft, onChangeDraft }) {
     onClose();
   }
 
+  async function restoreEntry(deletionId) {
+    // An undone deletion is never sent, so the entry keeps its feed event and the event's comments.
+    const isUndone = await dispatch(undoMutation(deletionId));
+    if (!isUndone) {
+      await addWatchEntry(entry);
+    }
+  }
+
   async function deleteEntry() {
-    await deleteWatchEntry({ titleId: title.id, watchedAt: entry.watchedAt });
+    const deletionId = await deleteWatchEntry({
+      titleId: title.id,
+      watchedAt: entry.watchedAt,
+      isUndoable: true,
+    });
     showToast({
       icon: "trash",
       message: t("viewings.deleted", { name: title.name }),
       actionLabel: t("common:undo"),
-      onAction: () => addWatchEntry(entry).catch(showErrorToast),
+      onAction: () => restoreEntry(deletionId).catch(showErrorToast),
       durationMs: UNDO_WINDOW_MS,
     });
     onClose();

@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { Button } from "../../components/common/Button";
 import { DiscardSheet } from "../../components/common/DiscardSheet";
 import { Header } from "../../components/common/Header";
-import { OfflineBar } from "../../components/common/OfflineBar";
 import { Screen } from "../../components/common/Screen";
 import { SkeletonRows } from "../../components/common/Skeleton";
 import { showErrorToast, showToast } from "../../components/common/toast";
@@ -53,7 +52,7 @@ function ReviewEditor({ title, review, isWatched }) {
 
   return (
     <Screen
-      isScrollable
+      hasGutter={false}
       header={
         <Header
           hasBackButton
@@ -72,7 +71,6 @@ function ReviewEditor({ title, review, isWatched }) {
         />
       }
     >
-      <OfflineBar message={t("offline")} />
       <ReviewFields control={control} title={title} isWatched={isWatched} />
       <DiscardSheet {...sheetProps} />
     </Screen>

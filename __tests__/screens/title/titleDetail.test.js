@@ -70,8 +70,8 @@ test("shares a link to the title", async () => {
   expect(share).toHaveBeenCalledWith({ message: `Heat on Backrow\nbackrow://${HEAT_PATH}` });
 });
 
-test("explains a link to an unknown title", async () => {
-  const { app } = await renderWithHistory("title/omdb:tt0");
+test.each(["omdb:tt0", "a%2Fb"])("explains a link to the unknown title %s", async (titleId) => {
+  const { app } = await renderWithHistory(`title/${titleId}`);
 
   expect(await app.findByText("We can't find this title")).toBeOnTheScreen();
 });

@@ -1,3 +1,4 @@
+import { applyMutations } from "../../seed/applyMutations.js";
 import { scrollToText } from "../scrollToText.js";
 
 function createEmptyScene(name, path, expectedText) {
@@ -48,6 +49,25 @@ export const scenes = {
       await capture("diary-edit");
     },
   },
+  "diary-undated": {
+    user: {},
+    setup: ({ context, user }) =>
+      applyMutations(
+        context,
+        user.uid,
+        ["omdb:tt0120737", "omdb:tt0113277", "tvm:169"].map((titleId, index) => ({
+          type: "addWatchEntry",
+          titleId,
+          watchedAt: "2026-09-30",
+          isDateExact: index === 0,
+        })),
+      ),
+    path: "/profile/diary",
+    async run({ capture, waitForText }) {
+      await waitForText("No date");
+      await capture("diary-undated");
+    },
+  },
   "own-reviews": {
     path: "/profile/reviews",
     async run({ capture, waitForText }) {
@@ -60,6 +80,10 @@ export const scenes = {
     async run({ page, capture, waitForText }) {
       await waitForText("Top genres");
       await waitForText("average");
+      await page
+        .getByLabel(/\d{4}: [1-9]/)
+        .first()
+        .waitFor();
       await capture("statistics");
       await scrollToText(page, "Your ratings");
       await capture("statistics-ratings");

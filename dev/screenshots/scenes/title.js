@@ -1,3 +1,4 @@
+import { noop } from "es-toolkit";
 import { applyMutations } from "../../seed/applyMutations.js";
 import { scrollToText } from "../scrollToText.js";
 
@@ -59,6 +60,21 @@ export const scenes = {
     async run({ capture, waitForText }) {
       await waitForText("We can't find this title");
       await capture("title-gone");
+    },
+  },
+  "title-unreachable": {
+    user: {},
+    path: "/profile/diary",
+    async run({ page, capture, setOnline, waitForText }) {
+      await waitForText("Your diary starts here");
+      // Leaves each Firestore request unanswered.
+      await page.route(/google\.firestore/, noop);
+      await page.goto("/title/omdb:tt0");
+      await page.getByRole("button", { name: "Back" }).waitFor();
+      await capture("title-loading", { isAnimated: true });
+      await setOnline(false);
+      await waitForText("Needs connection");
+      await capture("title-unreachable");
     },
   },
   "title-offline": {
