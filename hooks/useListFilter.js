@@ -8,6 +8,7 @@ const NO_TITLE_IDS = [];
 export function useListFilter() {
   const { user, limits } = useAccount();
   const [search, setSearch] = useState("");
+  const [isSearchFocused, setIsSearchFocused] = useState(false);
   const [sort, setSort] = useState("position");
   const [isServiceFilterRequested, setIsServiceFilterRequested] = useState(false);
   const isServiceFilterOn = isServiceFilterRequested && limits.platformFilter;
@@ -25,11 +26,13 @@ export function useListFilter() {
   return {
     filter: { search, sort, titleIds },
     isFiltered: isServiceFilterOn || search.trim() !== "",
+    isSearching: isSearchFocused || search !== "",
     isServiceFilterOn,
     isLoading: streamableTitleIds.isFetching,
     error: streamableTitleIds.error,
     retry: streamableTitleIds.refetch,
     setSearch,
+    setIsSearchFocused,
     setSort,
     toggleServiceFilter: () => setIsServiceFilterRequested(!isServiceFilterOn),
     clearFilter,

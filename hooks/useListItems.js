@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useGetListItemsQuery } from "../store/libraryApi";
 
-const DEFAULT_PAGE_SIZE = 60;
+export const DEFAULT_PAGE_SIZE = 60;
 const NO_ITEMS = [];
 
 function selectItems({ data, isLoading }) {

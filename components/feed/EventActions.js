@@ -1,13 +1,10 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useLibraryActions } from "../../hooks/useLibraryActions";
-import { useTitleStatus } from "../../hooks/useTitleStatus";
-import { playHaptic } from "../../services/haptics";
+import { useSaveToggle } from "../../hooks/useSaveToggle";
 import { MIN_TARGET_SIZE, spacing } from "../../theme";
 import { Icon } from "../common/Icon";
 import { PressableScale } from "../common/PressableScale";
 import { Text } from "../common/Text";
-import { showErrorToast } from "../common/toast";
 
 function ActionButton({ icon, label, color = "textSecondary", ...pressableProps }) {
   return (
@@ -23,13 +20,7 @@ function ActionButton({ icon, label, color = "textSecondary", ...pressableProps 
 /** The comment count and the one-tap save to Want to Watch. */
 export function EventActions({ event: { title, commentCount = 0 }, onComment }) {
   const { t } = useTranslation("feed");
-  const { isSaved } = useTitleStatus(title.id);
-  const { setSystemListItem } = useLibraryActions();
-
-  function toggleSaved() {
-    playHaptic("selection");
-    setSystemListItem({ kind: "want", title, isIncluded: !isSaved }).catch(showErrorToast);
-  }
+  const { isSaved, toggleSaved } = useSaveToggle(title);
 
   return (
     <View style={styles.actions}>

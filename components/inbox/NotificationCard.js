@@ -76,7 +76,7 @@ export function NotificationCard({ notification, isNew }) {
         >
           <NotificationPicture notification={notification} />
           <View style={styles.texts}>
-            <Text variant="bodyStrong" weight="regular" numberOfLines={3}>
+            <Text variant="bodyStrong" weight="regular">
               <Text variant="bodyStrong" weight="bold">
                 {lead}
               </Text>{" "}

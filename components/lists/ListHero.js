@@ -6,13 +6,18 @@ import { PosterFan } from "../common/PosterFan";
 import { VisibilityPill } from "./VisibilityPill";
 import { LIST_KIND_STYLES } from "./listStyles";
 
+const MAX_LARGE_NAME_LENGTH = 24;
+
 /** The top of List Detail. `children` follow the visibility pill. */
 export function ListHero({ list, children }) {
   const { t } = useTranslation("lists");
   return (
     <View style={styles.hero}>
       <View style={styles.texts}>
-        <Text accessibilityRole="header" variant="title">
+        <Text
+          accessibilityRole="header"
+          variant={list.name.length > MAX_LARGE_NAME_LENGTH ? "heading" : "title"}
+        >
           {list.name}
         </Text>
         <View style={styles.facts}>

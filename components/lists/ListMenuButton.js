@@ -60,7 +60,8 @@ export function ListMenuButton({ list }) {
         onClosed={onClosed}
         onConfirm={() => closeThenRun(removeList)}
         icon={removal.icon}
-        title={t(`${removal.key}.title`, { name: list.name })}
+        title={t(`${removal.key}.title`)}
+        subtitle={list.name}
         message={t(`${removal.key}.message`)}
         confirmLabel={t(`${removal.key}.confirm`)}
       />

@@ -14,13 +14,16 @@ export function ListToolbar({ list, listFilter }) {
   const navigation = useNavigation();
   const { limits } = useAccount();
   const upgradeSheet = useDisclosure();
-  const { filter, isServiceFilterOn, setSearch, setSort, toggleServiceFilter } = listFilter;
+  const { filter, isServiceFilterOn, setSearch, setIsSearchFocused, setSort, toggleServiceFilter } =
+    listFilter;
 
   return (
     <>
       <SearchField
         value={filter.search}
         onChangeText={setSearch}
+        onFocus={() => setIsSearchFocused(true)}
+        onBlur={() => setIsSearchFocused(false)}
         placeholder={t("detail.search")}
       />
       <ChipGroup isScrollable>

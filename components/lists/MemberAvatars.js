@@ -1,7 +1,7 @@
 import { useProfiles } from "../../hooks/useProfiles";
 import { AvatarStack } from "../common/AvatarStack";
 
-const AVATAR_COUNT = 3;
+export const AVATAR_COUNT = 3;
 
 export function MemberAvatars({ memberIds, size }) {
   const { profilesById } = useProfiles(memberIds.slice(0, AVATAR_COUNT));

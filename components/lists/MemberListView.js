@@ -1,17 +1,17 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
 import { useDisclosure } from "../../hooks/useDisclosure";
 import { useMemberList } from "../../hooks/useMemberList";
 import { spacing } from "../../theme";
 import { Button } from "../common/Button";
 import { EmptyState } from "../common/EmptyState";
-import { Header } from "../common/Header";
 import { IconButton } from "../common/IconButton";
 import { OfflineBar } from "../common/OfflineBar";
 import { Screen } from "../common/Screen";
 import { VirtualList } from "../common/VirtualList";
 import { AddTitlesSheet } from "./AddTitlesSheet";
+import { ListHeader } from "./ListHeader";
 import { ListHero } from "./ListHero";
 import { ListItemCell } from "./ListItemCell";
 import { ListItemMenu } from "./ListItemMenu";
@@ -30,6 +30,7 @@ export function MemberListView({ list }) {
   const itemMenu = useDisclosure();
   const [menuTitle, setMenuTitle] = useState(null);
   const [isGrid, setIsGrid] = useState(list.kind === "watched" || list.kind === "favorites");
+  const { isSearching } = listFilter;
   const hasTitles = items.length > 0 || list.itemCount > 0 || listFilter.isFiltered;
 
   function openItemMenu(item) {
@@ -37,40 +38,58 @@ export function MemberListView({ list }) {
     itemMenu.open();
   }
 
+  function endSearch() {
+    Keyboard.dismiss();
+    listFilter.setSearch("");
+  }
+
   const actions = (
     <>
-      <IconButton
-        icon={isGrid ? "list" : "grid-outline"}
-        label={t(isGrid ? "detail.showRows" : "detail.showGrid")}
-        onPress={() => setIsGrid(!isGrid)}
-      />
+      {hasTitles && (
+        <IconButton
+          icon={isGrid ? "list" : "grid-outline"}
+          label={t(isGrid ? "detail.showRows" : "detail.showGrid")}
+          onPress={() => setIsGrid(!isGrid)}
+        />
+      )}
       <ShareListButton list={list} />
       <ListMenuButton list={list} />
     </>
   );
 
-  const listHeader = (
-    <View style={styles.listHeader}>
+  const header = isSearching ? (
+    <ListHeader list={list} title={list.name} onBack={endSearch} />
+  ) : (
+    <ListHeader list={list} actions={actions} />
+  );
+
+  const summary = (
+    <>
       <ListHero list={list} />
       {list.visibility === "collaborative" && <MembersBar list={list} />}
       {hasTitles && (
-        <>
-          <View style={styles.buttons}>
-            <Button
-              icon="add"
-              label={t("detail.addTitles")}
-              onPress={titlePicker.open}
-              style={styles.button}
-            />
-            <RandomPickButton
-              getShuffledTitles={getShuffledTitles}
-              isDisabled={items.length === 0}
-              style={styles.button}
-            />
-          </View>
-          <ListToolbar list={list} listFilter={listFilter} />
-        </>
+        <View style={styles.buttons}>
+          <Button
+            icon="add"
+            label={t("detail.addTitles")}
+            onPress={titlePicker.open}
+            style={styles.button}
+          />
+          <RandomPickButton
+            getShuffledTitles={getShuffledTitles}
+            isDisabled={items.length === 0}
+            style={styles.button}
+          />
+        </View>
       )}
+    </>
+  );
+
+  // A search hides the summary, which would leave the results under the keyboard.
+  const controls = (
+    <View style={styles.controls}>
+      {!isSearching && summary}
+      {hasTitles && <ListToolbar list={list} listFilter={listFilter} />}
     </View>
   );
 
@@ -94,7 +113,7 @@ export function MemberListView({ list }) {
   );
 
   return (
-    <Screen header={<Header hasBackButton actions={actions} />} hasGutter={false}>
+    <Screen header={header} hasGutter={false}>
       <OfflineBar hasGutter message={t("detail.offline")} />
       <VirtualList
         // FlashList cannot change its column count in place.
@@ -110,7 +129,7 @@ export function MemberListView({ list }) {
             onOpenMenu={openItemMenu}
           />
         )}
-        header={listHeader}
+        header={controls}
         emptyState={emptyState}
         {...listState}
       />
@@ -128,7 +147,7 @@ export function MemberListView({ list }) {
 }
 
 const styles = StyleSheet.create({
-  listHeader: { gap: spacing.md },
+  controls: { gap: spacing.md },
   buttons: { flexDirection: "row", gap: spacing.sm },
   button: { flex: 1 },
 });

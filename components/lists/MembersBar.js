@@ -9,7 +9,7 @@ import { Icon } from "../common/Icon";
 import { PressableScale } from "../common/PressableScale";
 import { Text } from "../common/Text";
 import { InviteSheet } from "../friends/InviteSheet";
-import { MemberAvatars } from "./MemberAvatars";
+import { AVATAR_COUNT, MemberAvatars } from "./MemberAvatars";
 import { MembersSheet } from "./MembersSheet";
 
 export function MembersBar({ list }) {
@@ -28,7 +28,7 @@ export function MembersBar({ list }) {
         onPress={membersSheet.open}
         style={styles.members}
       >
-        <MemberAvatars memberIds={list.memberIds} size={30} />
+        <MemberAvatars memberIds={list.memberIds.slice(0, AVATAR_COUNT)} size={30} />
         <Text variant="small" weight="semiBold" style={styles.count}>
           {memberCount}
         </Text>

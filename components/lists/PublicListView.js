@@ -9,12 +9,12 @@ import { useGetPublicListRowsQuery } from "../../store/listsApi";
 import { spacing } from "../../theme";
 import { Chip } from "../common/Chip";
 import { EmptyState } from "../common/EmptyState";
-import { Header } from "../common/Header";
 import { IconButton } from "../common/IconButton";
 import { PosterTile } from "../common/PosterTile";
 import { Screen } from "../common/Screen";
 import { VirtualList } from "../common/VirtualList";
 import { ReportSheet } from "../friends/ReportSheet";
+import { ListHeader } from "./ListHeader";
 import { ListHero } from "./ListHero";
 import { RandomPickButton } from "./RandomPickButton";
 import { ShareListButton } from "./ShareListButton";
@@ -37,7 +37,7 @@ export function PublicListView({ list }) {
   );
 
   return (
-    <Screen header={<Header hasBackButton actions={actions} />} hasGutter={false}>
+    <Screen header={<ListHeader list={list} actions={actions} />} hasGutter={false}>
       <VirtualList
         data={titles}
         numColumns={3}

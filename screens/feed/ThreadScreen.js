@@ -1,5 +1,7 @@
-import { useRef } from "react";
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback, useRef } from "react";
 import { useTranslation } from "react-i18next";
+import { Keyboard } from "react-native";
 import { EmptyState } from "../../components/common/EmptyState";
 import { ErrorState } from "../../components/common/ErrorState";
 import { Header } from "../../components/common/Header";
@@ -25,6 +27,15 @@ export function ThreadScreen({ navigation, route }) {
   const blockedIds = useBlockedIds();
   const listRef = useRef(null);
   const inputRef = useRef(null);
+  const scrollToNewest = useCallback(() => listRef.current?.scrollToEnd(), []);
+
+  // On a small phone the event's card fills the space above the keyboard.
+  useFocusEffect(
+    useCallback(() => {
+      const subscription = Keyboard.addListener("keyboardDidShow", scrollToNewest);
+      return () => subscription.remove();
+    }, [scrollToNewest]),
+  );
 
   function renderPlaceholder() {
     if (event === undefined) {
@@ -65,11 +76,7 @@ export function ThreadScreen({ navigation, route }) {
       footer={
         <>
           <OfflineBar message={t("thread.offline")} />
-          <CommentComposer
-            inputRef={inputRef}
-            activityId={event.id}
-            onPosted={() => listRef.current?.scrollToEnd()}
-          />
+          <CommentComposer inputRef={inputRef} activityId={event.id} onPosted={scrollToNewest} />
         </>
       }
     >

@@ -1,6 +1,8 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { partition } from "es-toolkit";
+import { partition, sortBy, without } from "es-toolkit";
 import { setStringAsync } from "expo-clipboard";
+import { StyleSheet } from "react-native";
+import { DEFAULT_PAGE_SIZE } from "../../../hooks/useListItems";
 import {
   createTestContext,
   createTestUser,
@@ -29,10 +31,16 @@ async function openList({ titleIds = [JAWS_ID, ALIEN_ID, HEAT_ID], ...userFields
   return { app, listId };
 }
 
+function getCellTop(element) {
+  return StyleSheet.flatten(element.props.style)?.top ?? getCellTop(element.parent);
+}
+
+/** FlashList recycles its cells, so their order in the tree is not their order on the screen. */
 function getRowNames(app) {
-  return app
-    .queryAllByRole("button", { name: /^Options for / })
-    .map((button) => button.props.accessibilityLabel.replace("Options for ", ""));
+  const buttons = app.queryAllByRole("button", { name: /^Options for / });
+  return sortBy(buttons, [getCellTop]).map((button) =>
+    button.props.accessibilityLabel.replace("Options for ", ""),
+  );
 }
 
 test("Undo puts a removed title back where it was", async () => {
@@ -64,14 +72,32 @@ test("Undo keeps the member who added the title", async () => {
   });
 });
 
-test("the title picker marks a title that the list's search hides", async () => {
-  const { app } = await openList();
-  fireEvent.changeText(app.getByRole("searchbox", { name: "Search this list" }), "Alien");
+test("the title picker marks a title beyond the loaded page", async () => {
+  const { titles } = await createTestContext().catalog.getIndex();
+  const firstIds = without(
+    titles.map(({ id }) => id),
+    JAWS_ID,
+  ).slice(0, DEFAULT_PAGE_SIZE);
+  const user = await createTestUser();
+  const listId = await createCustomList(user, { titleIds: [...firstIds, JAWS_ID] });
+  const app = await renderApp({ user, path: `lists/${listId}` });
+  await app.findByRole("button", { name: "Pick for me" });
   await pressButton(app, "Add titles");
 
-  fireEvent.changeText(await app.findByRole("searchbox", { name: /movies/i }), "Jaws");
+  fireEvent.changeText(
+    await app.findByRole("searchbox", { name: "Search movies and shows" }),
+    "Jaws",
+  );
 
   expect(await app.findByRole("button", { name: "Jaws", selected: true })).toBeOnTheScreen();
+});
+
+test("focusing the search field hides the summary above it", async () => {
+  const { app } = await openList();
+
+  fireEvent(app.getByRole("searchbox", { name: "Search this list" }), "focus");
+
+  expect(app.queryByRole("button", { name: "Add titles" })).not.toBeOnTheScreen();
 });
 
 test("sorts by name", async () => {

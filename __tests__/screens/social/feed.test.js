@@ -1,9 +1,11 @@
 import { getListId, getListItemPath } from "@backrow/domain/paths";
+import { getTitleSummary } from "@backrow/domain/titles";
 import { fireEvent } from "@testing-library/react-native";
 import { createTestUser, waitUntil } from "../../support";
-import { createServerUser } from "../../support/library";
+import { JAWS_ID, createServerUser } from "../../support/library";
 import { renderApp } from "../../support/renderApp";
 import { ALIEN, createSocialFixtures } from "../../support/social";
+import { readTitle } from "../../support/sync";
 
 const { addEvent, addFollow, readDocument, updateDocument } = createSocialFixtures();
 
@@ -63,6 +65,17 @@ test("saves an event's title with one tap", async () => {
   fireEvent.press(app.getByRole("button", { name: "Save Alien to Want to Watch" }));
 
   await waitUntil(() => readDocument(getListItemPath(getListId(user.uid, "want"), ALIEN.id)));
+});
+
+test("saves a title of a grouped run with one tap", async () => {
+  const title = await readTitle(JAWS_ID);
+  await addEvent(friend, { title: getTitleSummary(title) });
+  const app = await openFeed();
+  await app.findByText("Watched 2 titles");
+
+  fireEvent.press(app.getByRole("button", { name: "Save Jaws to Want to Watch" }));
+
+  await waitUntil(() => readDocument(getListItemPath(getListId(user.uid, "want"), JAWS_ID)));
 });
 
 test.each([
