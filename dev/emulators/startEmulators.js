@@ -20,7 +20,7 @@ const LOAD_FAILURE_PATTERN = /Failed to load function definition/;
 // The CLI prefixes its warnings with "⚠" and the output of functions with ">".
 const REPORTED_PATTERN = /^[⚠>]/;
 const ROUTINE_PATTERN =
-  /"severity":"(DEBUG|INFO)"|Debugger listening|nodejs\.org|SIGINT|Java version|Env variable override/;
+  /"severity":"(DEBUG|INFO)"|Debugger listening|nodejs\.org|SIGINT|Java version|"node" version|Env variable override/;
 const JAVA_OPTIONS = "-Xmx2g -XX:+UseSerialGC";
 
 async function assertPrerequisites(ports) {
