@@ -34,5 +34,5 @@ export function CandidateRow({ candidate: { title, reason }, canMoveUp, onMoveUp
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: "row", marginHorizontal: -spacing.xs },
+  actions: { gap: spacing.xs, margin: -spacing.xs },
 });

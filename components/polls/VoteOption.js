@@ -100,8 +100,8 @@ const useStyles = createStyles(({ colors }) => ({
   selected: { borderColor: colors.accent },
   infoBadge: {
     position: "absolute",
+    top: spacing.xs,
     right: spacing.xs,
-    bottom: spacing.xs,
     borderRadius: radius.pill,
     backgroundColor: withAlpha(colors.imageScrim, 0.6),
   },

@@ -1,5 +1,5 @@
-import { useNavigation } from "@react-navigation/native";
-import { useEffect } from "react";
+import { useFocusEffect, useNavigation } from "@react-navigation/native";
+import { useCallback, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from "react-native-reanimated";
@@ -24,10 +24,15 @@ export function WinnerBanner({ title, question, result }) {
   const scale = useSharedValue(0.5);
   const revealStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
 
+  // A poll can close under the game's screen, so the reveal waits until it can be seen.
+  const [isRevealed, setIsRevealed] = useState(false);
+  useFocusEffect(useCallback(() => setIsRevealed(true), []));
+
   useEffect(() => {
+    if (!isRevealed) return;
     playHaptic("success");
     scale.set(withSpring(1, { duration: 600, dampingRatio: 0.5 }));
-  }, [scale]);
+  }, [isRevealed, scale]);
 
   return (
     <CinemaCard
@@ -45,7 +50,7 @@ export function WinnerBanner({ title, question, result }) {
       </View>
       <View style={styles.artwork}>
         <LightRays />
-        <Confetti />
+        {isRevealed && <Confetti />}
         <Animated.View style={[styles.frame, revealStyle]}>
           <Poster title={title} width={128} />
           <View style={styles.trophy}>

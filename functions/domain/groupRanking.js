@@ -8,6 +8,9 @@ const RATING_FACTOR = 0.06;
 const POPULARITY_FACTOR = 0.03;
 const SUBSCRIPTION_BONUS = 0.08;
 
+/** A group meets for one evening, so a show must suit it better than a movie to rank higher. */
+const MOVIE_BONUS = 0.2;
+
 function hasTasteData({ genreWeights, savedTitleIds }) {
   return savedTitleIds.size > 0 || Object.values(genreWeights).some((weight) => weight > 0);
 }
@@ -40,6 +43,7 @@ export function rankTitlesForGroup(titles, { members, subscribedTitleIds }) {
   const getScore = (title) =>
     getGroupSatisfaction(satisfactionFunctions.map((getSatisfaction) => getSatisfaction(title))) +
     getQuality(title) +
+    (title.type === "movie" ? MOVIE_BONUS : 0) +
     (subscribedTitleIds.has(title.id) ? SUBSCRIPTION_BONUS : 0);
   return titles
     .map((title) => ({ title, score: getScore(title) }))

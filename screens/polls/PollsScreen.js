@@ -12,6 +12,7 @@ import { SkeletonRows } from "../../components/common/Skeleton";
 import { VirtualList } from "../../components/common/VirtualList";
 import { PollCard } from "../../components/polls/PollCard";
 import { SameGroupCard } from "../../components/polls/SameGroupCard";
+import { useIsOnline } from "../../hooks/useIsOnline";
 import { usePolls } from "../../hooks/usePolls";
 import { useQuota } from "../../hooks/useQuota";
 import { spacing } from "../../theme";
@@ -25,11 +26,12 @@ const EMPTY_ICONS = {
 export function PollsScreen({ navigation }) {
   const { t } = useTranslation("polls");
   const { remainingCount } = useQuota("polls");
+  const isOnline = useIsOnline();
   const [state, setState] = useState("open");
   const pages = { open: usePolls("open"), closed: usePolls("closed") };
   const page = pages[state];
-  const hasOfflineError = page.error?.code === "offline" && page.polls.length === 0;
-  const emptyKind = hasOfflineError ? "offline" : state;
+  const isEmptyOffline = !isOnline && page.polls.length === 0;
+  const emptyKind = isEmptyOffline ? "offline" : state;
   const latestPoll = maxBy(
     [...pages.open.polls, ...pages.closed.polls].filter((poll) => poll.participants.length > 1),
     (poll) => poll.createdAt,
@@ -56,13 +58,13 @@ export function PollsScreen({ navigation }) {
         renderItem={({ item }) => <PollCard poll={item} />}
         isLoading={page.isLoading}
         isLoadingMore={page.isLoadingMore}
-        error={hasOfflineError ? undefined : page.error}
+        error={isEmptyOffline ? undefined : page.error}
         onRetry={page.refetch}
         onEndReached={page.loadMore}
         skeleton={<SkeletonRows variant="card" count={3} />}
         header={
           <View style={styles.header}>
-            {!hasOfflineError && <OfflineBar message={t("offline")} />}
+            {!isEmptyOffline && <OfflineBar message={t("offline")} />}
             {latestPoll && <SameGroupCard poll={latestPoll} />}
             <SegmentedControl
               value={state}

@@ -41,6 +41,15 @@ test("prefers a title on the host's services", () => {
   expect(getFirstTitleId(COMEDIES, [createMember({ Comedy: 1 })], new Set(["b"]))).toBe("b");
 });
 
+test("prefers a movie to an equally suitable show", () => {
+  const titles = [
+    { ...createTitle("show", ["Comedy"]), type: "show" },
+    { ...createTitle("movie", ["Comedy"]), type: "movie" },
+  ];
+
+  expect(getFirstTitleId(titles, [createMember({ Comedy: 1 })])).toBe("movie");
+});
+
 test("falls back to rating when no member has data", () => {
   const titles = [createTitle("low", ["Drama"], 6), createTitle("high", ["Drama"], 9)];
 
