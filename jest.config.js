@@ -21,7 +21,7 @@ function createProject(displayName, directories, transformedPackages) {
     roots,
     testMatch: directories.map((directory) => `<rootDir>/__tests__/${directory}/**/*.test.js`),
     transformIgnorePatterns: [`/node_modules/(?!${transformedPackages.join("|")})`],
-    setupFilesAfterEnv: [`${SUPPORT_DIRECTORY}/setup.js`],
+    setupFilesAfterEnv: [`${SUPPORT_DIRECTORY}/setup.js`, `${SUPPORT_DIRECTORY}/networkSetup.js`],
   };
 }
 

@@ -1,29 +1,9 @@
-import http from "node:http";
-import { noop } from "es-toolkit";
-import XMLHttpRequest from "xhr2";
 import { getCleanupCount, runCleanups } from "../cleanup.js";
 import { assertConsoleIsClean, recordConsoleMessage } from "../console.js";
 
 // Assigned before any test module loads, because the functions logger keeps these references.
 console.warn = recordConsoleMessage;
 console.error = recordConsoleMessage;
-
-// nativeEnvironment.js sets nodeGlobals. The Node projects have the real ones already.
-Object.assign(globalThis, globalThis.nodeGlobals);
-
-// A busy worker can miss that an emulator closed an idle socket, so none is reused.
-const nodeFetch = globalThis.fetch;
-globalThis.fetch = (input, options) => {
-  const headers = new Headers(options?.headers ?? input.headers);
-  headers.set("connection", "close");
-  return nodeFetch(input, { ...options, headers });
-};
-
-// WebChannel sends with XMLHttpRequest, and ends a session with sendBeacon.
-globalThis.XMLHttpRequest = XMLHttpRequest;
-globalThis.navigator ??= {};
-navigator.sendBeacon = (url) => http.request(url, { method: "POST" }).on("error", noop).end();
-XMLHttpRequest.nodejsSet({ httpAgent: new http.Agent({ keepAlive: false }) });
 
 // What a beforeAll hook creates lives until the file ends.
 let sharedCleanupCount = 0;
