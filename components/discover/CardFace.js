@@ -66,12 +66,25 @@ export const CardFace = memo(function CardFace({ card }) {
 
 const useStyles = createStyles(({ colors }) => ({
   face: { flex: 1 },
-  // A card that is shorter than 2:3 crops the poster's bottom, which the details cover anyway.
-  poster: { position: "absolute", top: 0, width: "100%", minHeight: "100%" },
+  // A card that is shorter than 2:3 crops mostly the poster's bottom, which the details cover anyway.
+  poster: {
+    position: "absolute",
+    top: "25%",
+    width: "100%",
+    minHeight: "100%",
+    transform: [{ translateY: "-25%" }],
+  },
   reason: { flexDirection: "row", padding: spacing.lg },
   // Many posters have lettering at the top, which must not show through.
   reasonPill: { backgroundColor: withAlpha(colors.imageScrim, 0.9) },
-  details: { position: "absolute", bottom: 0, width: "100%", gap: 10, padding: 18, paddingTop: 80 },
+  details: {
+    position: "absolute",
+    bottom: 0,
+    width: "100%",
+    gap: spacing.sm,
+    padding: spacing.lg,
+    paddingTop: 72,
+  },
   heading: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   names: { flex: 1, gap: 2 },
   pills: { flexDirection: "row", flexWrap: "wrap", gap: 6 },

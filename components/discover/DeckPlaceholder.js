@@ -79,6 +79,6 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.field,
   },
   content: { flexGrow: 1 },
-  skeleton: { flex: 1, gap: spacing.md, padding: 18 },
+  skeleton: { flex: 1, gap: spacing.md, padding: spacing.lg },
   reason: { marginBottom: "auto" },
 }));

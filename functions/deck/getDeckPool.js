@@ -33,7 +33,7 @@ async function addServiceIds(catalog, cards, country) {
   }));
 }
 
-/** Returns about 300 cards, from which the phone selects and ranks after each swipe. */
+/** Returns about 350 cards, from which the phone selects and ranks after each swipe. */
 export async function getDeckPool(context, { userId, user, input }) {
   const { catalog, firestore, getNow } = context;
   const { country } = user;

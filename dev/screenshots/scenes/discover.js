@@ -9,6 +9,13 @@ const DRAG_OFFSETS = {
   watched: { x: 0, y: 125 },
 };
 
+const LONG_CARD_FIELDS = {
+  name: "Dr. Strangelove or: How I Learned to Stop Worrying and Love the Bomb",
+  genres: ["Comedy", "Adventure", "Documentary", "Biography", "Thriller", "War"],
+  serviceIds: ["netflix", "hulu", "peacock"],
+  reason: { type: "favorite", name: "The Lord of the Rings: The Fellowship of the Ring" },
+};
+
 function setSwipeCount({ context, user }, count) {
   const at = context.getNow();
   const period = getQuotaPeriod({ usage: { swipes: [] }, quotaName: "swipes", user, at });
@@ -84,6 +91,22 @@ export const scenes = {
       await capture("discover-filter-pro");
       await press("Show titles");
       await capture("discover-pro");
+    },
+  },
+  "deck-long-text": {
+    user: {},
+    async run({ page, capture, press, waitForText }) {
+      await press("Got it");
+      await page.route(POOL_URL_PATTERN, async (route) => {
+        const { result } = await (await route.fetch()).json();
+        const cards = result.cards.map((card) => ({ ...card, ...LONG_CARD_FIELDS }));
+        await route.fulfill({ json: { result: { cards } } });
+      });
+      await press("Filters");
+      await press("Comedy", "checkbox");
+      await press("Show titles");
+      await waitForText(LONG_CARD_FIELDS.name);
+      await capture("discover-long-text");
     },
   },
   "deck-error": {
