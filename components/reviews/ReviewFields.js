@@ -31,6 +31,7 @@ export function ReviewFields({ control, title, isWatched }) {
   const { t } = useTranslation("title");
   const styles = useStyles();
   const shouldLog = useWatch({ control, name: "shouldLog" });
+  const hasText = useWatch({ control, name: "text" }) !== "";
   const scrollViewRef = useRef(null);
   const textOffsetRef = useRef(0);
   const [isTextFocused, setIsTextFocused] = useState(false);
@@ -84,14 +85,16 @@ export function ReviewFields({ control, title, isWatched }) {
         />
       </View>
       <RowGroup>
-        <SwitchField
-          control={control}
-          name="hasSpoiler"
-          icon="eye-off"
-          color="warning"
-          label={t("review.spoiler")}
-          description={t("review.spoilerDescription")}
-        />
+        {hasText && (
+          <SwitchField
+            control={control}
+            name="hasSpoiler"
+            icon="eye-off"
+            color="warning"
+            label={t("review.spoiler")}
+            description={t("review.spoilerDescription")}
+          />
+        )}
         <SwitchField
           control={control}
           name="shouldLog"

@@ -5,6 +5,7 @@ import { GENRE_STYLES, radius, shadows, spacing, useColor, withAlpha } from "../
 import { formatTitleMeta } from "../../utils/format";
 import { Pill } from "../common/Pill";
 import { Poster } from "../common/Poster";
+import { RatingPill } from "../common/RatingPill";
 import { Text } from "../common/Text";
 
 export const HERO_POSTER_WIDTH = 110;
@@ -34,37 +35,41 @@ export function TitleHero({ title }) {
           style={StyleSheet.absoluteFill}
         />
       </View>
-      <View style={styles.posterShadow}>
-        <Poster title={title} width={HERO_POSTER_WIDTH} />
-      </View>
-      <View style={styles.texts}>
-        <Text
-          accessibilityRole="header"
-          variant={title.name.length > MAX_LARGE_NAME_LENGTH ? "heading" : "title"}
-        >
-          {title.name}
-        </Text>
-        <Text variant="small" weight="medium" color="textSecondary">
-          {formatTitleMeta(title)}
-        </Text>
-        <View style={styles.genres}>
-          {title.genres.map((genre) => (
-            <Pill key={genre} label={genre} {...GENRE_STYLES[genre]} />
-          ))}
+      <View style={styles.identity}>
+        <View style={styles.posterShadow}>
+          <Poster title={title} width={HERO_POSTER_WIDTH} />
         </View>
+        <View style={styles.texts}>
+          <Text
+            accessibilityRole="header"
+            variant={title.name.length > MAX_LARGE_NAME_LENGTH ? "heading" : "title"}
+          >
+            {title.name}
+          </Text>
+          <Text variant="small" weight="medium" color="textSecondary">
+            {formatTitleMeta(title)}
+          </Text>
+          <RatingPill rating={title.rating} />
+        </View>
+      </View>
+      <View style={styles.genres}>
+        {title.genres.map((genre) => (
+          <Pill key={genre} label={genre} {...GENRE_STYLES[genre]} />
+        ))}
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  hero: { flexDirection: "row", gap: 14, padding: spacing.gutter },
+  hero: { gap: spacing.md, padding: spacing.gutter },
+  identity: { flexDirection: "row", gap: 14 },
   backdrop: { position: "absolute", top: 0, left: 0, right: 0, overflow: "hidden" },
   posterShadow: {
     alignSelf: "flex-start",
     borderRadius: radius.poster,
     boxShadow: shadows.floating,
   },
-  texts: { flex: 1, justifyContent: "flex-end", gap: spacing.xs, paddingTop: 56 },
-  genres: { flexDirection: "row", flexWrap: "wrap", gap: 6, marginTop: spacing.xs },
+  texts: { flex: 1, alignItems: "flex-start", justifyContent: "flex-end", gap: 6, paddingTop: 56 },
+  genres: { flexDirection: "row", flexWrap: "wrap", gap: 6 },
 });

@@ -30,11 +30,11 @@ function ReviewEditor({ title, review, isWatched }) {
     navigation.goBack();
   }
 
-  async function handleSave({ shouldLog, watchedAt, ...reviewFields }) {
+  async function handleSave({ stars, text, hasSpoiler, shouldLog, watchedAt }) {
     if (shouldLog) {
       await addWatchEntry({ title, watchedAt });
     }
-    await saveReview({ title, ...reviewFields });
+    await saveReview({ title, stars, text, hasSpoiler: hasSpoiler && text !== "" });
     closeEditor(t(isOnline ? "review.saved" : "review.savedOffline"));
   }
 

@@ -64,7 +64,7 @@ test("queues a review offline and sends it on reconnection", async () => {
 
   await tapStars(5);
   typeReview(app, "He turns the car around.");
-  fireEvent.press(app.getByRole("switch", { name: "Contains spoilers" }));
+  fireEvent.press(await app.findByRole("switch", { name: "Contains spoilers" }));
   await pressButton(app, "Save review");
   await app.findByRole("header", { name: "Your review" });
   await app.setOnline(true);

@@ -1,6 +1,7 @@
 import { getListId } from "@backrow/domain/paths";
 import { getCalendarDate } from "@backrow/domain/watchEntries";
 import { fireEvent } from "@testing-library/react-native";
+import { subDays } from "date-fns/subDays";
 import { Share } from "react-native";
 import { createTestUser } from "../../support";
 import { findCardElement, getTopCard, renderDiscover } from "../../support/discover";
@@ -40,6 +41,20 @@ test("logs a rewatch beside the first viewing", async () => {
 
   await app.findByText("Rewatch");
   expect(await readSyncedDocuments(app, user, "watchEntries")).toHaveLength(2);
+});
+
+test("changes the date of a viewing from the confirmation of logging it", async () => {
+  const yesterday = getCalendarDate(subDays(Date.now(), 1));
+  const { app, user } = await renderWithHistory(HEAT_PATH);
+  await pressButton(app, "Mark watched");
+
+  await pressButton(app, "Change date");
+  await pressButton(app, "Yesterday");
+  await pressButton(app, "Save date");
+
+  expect(await readSyncedDocuments(app, user, "watchEntries")).toMatchObject([
+    { watchedAt: yesterday },
+  ]);
 });
 
 test("refuses a second viewing on the same date", async () => {
