@@ -8,7 +8,7 @@ import { PosterTile } from "../common/PosterTile";
 import { PressableScale } from "../common/PressableScale";
 import { Stars } from "../common/Stars";
 
-const POSTER_WIDTH = 88;
+const POSTER_WIDTH = 100;
 
 function SaveButton({ title }) {
   const { t } = useTranslation("feed");

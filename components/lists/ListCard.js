@@ -1,21 +1,20 @@
 import { useNavigation } from "@react-navigation/native";
+import { LinearGradient } from "expo-linear-gradient";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { createStyles, spacing, withAlpha } from "../../theme";
+import { spacing, useColor, withAlpha } from "../../theme";
 import { Card } from "../common/Card";
-import { Poster } from "../common/Poster";
 import { Text } from "../common/Text";
 import { MemberAvatars } from "./MemberAvatars";
 import { PosterFan } from "../common/PosterFan";
 import { VisibilityPill } from "./VisibilityPill";
-import { LIST_KIND_STYLES } from "./listStyles";
+import { LIST_KIND_STYLES, getListColor } from "./listStyles";
 
 /** A list's cover, for a two-column grid or a rail. Opens the list. */
 export function ListCard({ list, style }) {
   const { t } = useTranslation("lists");
-  const styles = useStyles();
   const navigation = useNavigation();
-  const [firstTitle] = list.coverTitles;
+  const color = useColor(getListColor(list));
   const titleCount = t("titleCount", { count: list.itemCount });
 
   return (
@@ -25,23 +24,18 @@ export function ListCard({ list, style }) {
       onPress={() => navigation.push("ListDetail", { listId: list.id })}
       style={[styles.card, style]}
     >
-      <View style={styles.cover}>
-        {firstTitle && (
-          <Poster
-            title={firstTitle}
-            hasCaption={false}
-            blurRadius={24}
-            borderRadius={0}
-            style={styles.backdrop}
-          />
-        )}
-        <View style={[StyleSheet.absoluteFill, styles.scrim]} />
+      <LinearGradient
+        colors={[withAlpha(color, 0.5), withAlpha(color, 0.1)]}
+        start={{ x: 0, y: 0 }}
+        end={{ x: 1, y: 1 }}
+        style={styles.cover}
+      >
         <PosterFan
           titles={list.coverTitles}
           posterWidth={62}
           icon={LIST_KIND_STYLES[list.kind].icon}
         />
-      </View>
+      </LinearGradient>
       <View style={styles.details}>
         <Text variant="bodyStrong" numberOfLines={1}>
           {list.name}
@@ -58,17 +52,9 @@ export function ListCard({ list, style }) {
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   card: { padding: 0, overflow: "hidden" },
-  cover: {
-    height: 124,
-    alignItems: "center",
-    justifyContent: "center",
-    overflow: "hidden",
-    backgroundColor: colors.inset,
-  },
-  backdrop: { position: "absolute", width: "130%" },
-  scrim: { backgroundColor: withAlpha(colors.inset, 0.55) },
+  cover: { height: 124, alignItems: "center", justifyContent: "center" },
   details: { alignItems: "flex-start", gap: spacing.xs, padding: spacing.md },
   countRow: {
     alignSelf: "stretch",
@@ -77,4 +63,4 @@ const useStyles = createStyles(({ colors }) => ({
     alignItems: "center",
     justifyContent: "space-between",
   },
-}));
+});

@@ -1,4 +1,4 @@
-import { ACTION_STYLES } from "../../theme";
+import { ACTION_STYLES, GENRE_STYLES } from "../../theme";
 
 export const LIST_KIND_STYLES = {
   want: ACTION_STYLES.watchlist,
@@ -12,3 +12,9 @@ export const VISIBILITY_STYLES = {
   public: { icon: "globe-outline", color: "success" },
   collaborative: { icon: "people", color: "accent" },
 };
+
+/** A custom list takes the color of its first title's genre. */
+export function getListColor({ kind, coverTitles }) {
+  const genreColor = GENRE_STYLES[coverTitles[0]?.genres[0]]?.color;
+  return kind === "custom" && genreColor ? genreColor : LIST_KIND_STYLES[kind].color;
+}
