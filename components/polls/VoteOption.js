@@ -12,6 +12,8 @@ import { PressableScale } from "../common/PressableScale";
 import { ProgressBar } from "../common/ProgressBar";
 import { Text } from "../common/Text";
 
+const AVATAR_COUNT = 4;
+
 export function VoteOption({
   title,
   voters,
@@ -71,7 +73,7 @@ export function VoteOption({
           color={isLeading ? "rating" : "accent"}
         />
         <View style={styles.row}>
-          {voters.length > 0 && <AvatarStack users={voters} size={20} maxCount={3} />}
+          {voters.length > 0 && <AvatarStack users={voters.slice(0, AVATAR_COUNT)} size={20} />}
           <Text variant="caption" color="textSecondary" style={styles.fill}>
             {countText}
           </Text>

@@ -2,11 +2,10 @@ import { findSharedGenre, rankTitlesForGroup } from "@backrow/domain/groupRankin
 import { getOpinionGenreWeights } from "@backrow/domain/tasteMatch";
 import { getTitleSummary } from "@backrow/domain/titles";
 import { compact, mapValues, range, uniq } from "es-toolkit";
-import { readDocument } from "../common/documents.js";
+import { MAX_IN_FILTER_SIZE, readDocument } from "../common/documents.js";
 import { scoreNeighbors } from "../deck/neighbors/score.js";
 import { readNeighbors } from "../deck/neighbors/store.js";
 import {
-  MAX_IN_FILTER_SIZE,
   canViewSystemList,
   readRecentOpinions,
   readSavedItems,

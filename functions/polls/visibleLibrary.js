@@ -1,21 +1,18 @@
 import { getListId, getListPath } from "@backrow/domain/paths";
 import { getOpinions } from "@backrow/domain/tasteMatch";
-import { chunk } from "es-toolkit";
-import { getDocument, readDocument } from "../common/documents.js";
+import {
+  MAX_IN_FILTER_SIZE,
+  readDocument,
+  readDocuments,
+  readDocumentsOfTitles,
+} from "../common/documents.js";
 
 // The Admin SDK bypasses security rules, so every reader here repeats the viewer's read rule.
-
-/** The most values that Firestore accepts in an `in` filter. */
-export const MAX_IN_FILTER_SIZE = 30;
 
 /** How many favorites, reviews, or items of one list are read for one user. */
 const SAMPLE_SIZE = 30;
 const CUSTOM_LIST_COUNT = 3;
 const MAX_WATCH_ENTRY_COUNT = 4 * MAX_IN_FILTER_SIZE;
-
-async function readDocuments(query) {
-  return (await query.get()).docs.map(getDocument);
-}
 
 function getItemsCollection(firestore, listId) {
   return firestore.collection(`${getListPath(listId)}/items`);
@@ -40,20 +37,11 @@ export async function readRecentOpinions(firestore, { viewerId, userId }) {
 
 /** Returns userId's visible opinions of titleIds, however old they are. */
 export async function readOpinionsOfTitles(firestore, { viewerId, userId }, titleIds) {
-  async function readByTitleIds(query) {
-    const pages = await Promise.all(
-      chunk(titleIds, MAX_IN_FILTER_SIZE).map((ids) =>
-        readDocuments(query.where("titleId", "in", ids)),
-      ),
-    );
-    return pages.flat();
-  }
-
   const canViewFavorites = await canViewSystemList(firestore, { viewerId, userId }, "favorites");
   const favoritesQuery = getItemsCollection(firestore, getListId(userId, "favorites"));
   const [favorites, reviews] = await Promise.all([
-    canViewFavorites ? readByTitleIds(favoritesQuery) : [],
-    readByTitleIds(firestore.collection("reviews").where("userId", "==", userId)),
+    canViewFavorites ? readDocumentsOfTitles(favoritesQuery, titleIds) : [],
+    readDocumentsOfTitles(firestore.collection("reviews").where("userId", "==", userId), titleIds),
   ]);
   return getOpinions({ favorites, reviews });
 }
