@@ -24,6 +24,21 @@ const IO_PACKAGES = {
   message: "In the app only services/ does I/O, and the domain package does none.",
 };
 
+// Jest runs on Node, so no test fails on a built-in that the phone's JavaScript engine lacks.
+const MISSING_INTL_NAMES = [
+  "DisplayNames",
+  "DurationFormat",
+  "ListFormat",
+  "Locale",
+  "RelativeTimeFormat",
+  "Segmenter",
+  "supportedValuesOf",
+];
+const MISSING_HERMES_PROPERTIES = [
+  { property: "toSorted" },
+  ...MISSING_INTL_NAMES.map((property) => ({ object: "Intl", property })),
+].map((restriction) => ({ ...restriction, message: "Hermes does not implement it." }));
+
 module.exports = defineConfig([
   globalIgnores([".dev", "**/.expo", "**/dist", "android", "coverage", "ios"]),
   expoConfig,
@@ -42,6 +57,14 @@ module.exports = defineConfig([
       "functions/domain/**",
     ],
     rules: { "no-restricted-imports": ["error", { patterns: [IO_PACKAGES] }] },
+  },
+  {
+    files: [
+      "{App,index}.js",
+      "{navigation,screens,components,hooks,store,services,theme,translations,utils}/**",
+      "functions/domain/**",
+    ],
+    rules: { "no-restricted-properties": ["error", ...MISSING_HERMES_PROPERTIES] },
   },
   {
     files: ["*.config.js", "{functions,dev,benchmarks,__tests__}/**"],

@@ -25,6 +25,11 @@ const services = createServices({
   }),
   billing: unavailableBillingService,
   push: unavailablePushService,
+  legalUrls: {
+    terms: process.env.EXPO_PUBLIC_TERMS_URL,
+    privacy: process.env.EXPO_PUBLIC_PRIVACY_URL,
+    support: process.env.EXPO_PUBLIC_SUPPORT_URL,
+  },
 });
 
 registerRootComponent(() => <App services={services} />);

@@ -1,11 +1,14 @@
 import "@expo/metro-runtime";
 import { registerRootComponent } from "expo";
-import { Platform } from "react-native";
+import { LogBox, Platform } from "react-native";
 import { App } from "../App";
 import { createServices } from "../services/createServices";
 import { createDevFirebase } from "./createDevFirebase";
 import { browserFiles } from "./fakes/browserFiles";
 import { createFakeServices } from "./fakes/createFakeServices";
+
+// react-native-modal causes this warning, whose banner would cover the tab bar.
+LogBox.ignoreLogs(["InteractionManager has been deprecated"]);
 
 const services = createServices({
   firebase: createDevFirebase(),

@@ -5,6 +5,7 @@ import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated"
 import { GradientFill } from "../components/common/GradientFill";
 import { Icon } from "../components/common/Icon";
 import { PressableScale } from "../components/common/PressableScale";
+import { TAB_LIST_ROLE } from "../components/common/tabListRole";
 import { Text } from "../components/common/Text";
 import { playHaptic } from "../services/haptics";
 import {
@@ -77,7 +78,7 @@ export function TabBar({ state, descriptors, navigation, bottomOffset }) {
   }
 
   return (
-    <View accessibilityRole="tablist" style={[styles.bar, { bottom: bottomOffset }]}>
+    <View accessibilityRole={TAB_LIST_ROLE} style={[styles.bar, { bottom: bottomOffset }]}>
       {HAS_BLUR && (
         <BlurView
           intensity={60}

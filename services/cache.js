@@ -21,10 +21,15 @@ export function clearLocalData(database) {
   );
 }
 
-/** Deletes the local data of any other user, and returns the clientId of this user's outbox. */
-export async function claimLocalData(database, { userId, newClientId }) {
-  const owner = await readCachedValue(database, "owner");
-  if (owner?.userId === userId) {
+/** Returns the `{ userId, clientId }` to which the local data belongs, or undefined. */
+export function readLocalOwner(database) {
+  return readCachedValue(database, "owner");
+}
+
+/** Deletes local data that is not that of userId and lastClientId. Returns the outbox's clientId. */
+export async function claimLocalData(database, { userId, lastClientId, newClientId }) {
+  const owner = await readLocalOwner(database);
+  if (owner?.userId === userId && owner.clientId === lastClientId) {
     return owner.clientId;
   }
   await clearLocalData(database);

@@ -1,6 +1,7 @@
 import { getDocumentAsync } from "expo-document-picker";
 import { File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
+import { Platform } from "react-native";
 
 const SHARE_OPTIONS = {
   csv: { mimeType: "text/csv", UTI: "public.comma-separated-values-text" },
@@ -9,8 +10,10 @@ const SHARE_OPTIONS = {
 
 /** Returns `{ name, byteCount, readBase64(), release() }`, or null when the user cancels. */
 async function pickFile() {
+  // Android would copy a file of any size on the main thread, and its content URI is readable as is.
+  const isCopy = Platform.OS !== "android";
   // Android's providers give CSV files many MIME types, so a type filter would hide some of them.
-  const { canceled, assets } = await getDocumentAsync({ copyToCacheDirectory: true });
+  const { canceled, assets } = await getDocumentAsync({ copyToCacheDirectory: isCopy });
   if (canceled) {
     return null;
   }
@@ -19,7 +22,9 @@ async function pickFile() {
     name: assets[0].name,
     byteCount: file.size,
     readBase64: () => file.base64(),
-    release: () => file.delete(),
+    release() {
+      if (isCopy) file.delete();
+    },
   };
 }
 

@@ -1,5 +1,5 @@
 import { endAuthSession, subscribeToUserId } from "../services/account";
-import { claimLocalData, clearLocalData, readCachedValue } from "../services/cache";
+import { claimLocalData, clearLocalData, readCachedValue, readLocalOwner } from "../services/cache";
 import { serializeError } from "../services/errors";
 import { readOutbox } from "../services/library/outbox";
 import { accountLoadFailed } from "./accountSlice";
@@ -8,8 +8,19 @@ import { api } from "./api";
 import { unregisterPushToken } from "./push";
 import { startSync } from "./startSync";
 
-async function loadLocalSession({ database, createId }, userId) {
-  const clientId = await claimLocalData(database, { userId, newClientId: createId() });
+const CLIENT_ID_KEY = "clientId";
+const AUTH_RESTORE_TIMEOUT_MS = 2000;
+
+async function loadLocalSession({ database, preferences, createId }, userId) {
+  // An iOS backup holds the database but not the preferences. A restored phone must not share the
+  // old one's clientId, or the server would take the mutations of one for replays of the other's.
+  const lastClientId = await preferences.getItem(CLIENT_ID_KEY);
+  const clientId = await claimLocalData(database, {
+    userId,
+    lastClientId,
+    newClientId: createId(),
+  });
+  await preferences.setItem(CLIENT_ID_KEY, clientId);
   const documents = (await readCachedValue(database, "account")) ?? {};
   return { userId, clientId, documents, mutations: await readOutbox(database) };
 }
@@ -19,6 +30,8 @@ export function startSessions() {
   return (dispatch, getState, services) => {
     let sessionCount = 0;
     let stopSync = null;
+    // Undefined until known, and null when signed out.
+    let currentUserId;
 
     function stopSession() {
       sessionCount += 1;
@@ -39,15 +52,41 @@ export function startSessions() {
       }
     }
 
-    const unsubscribe = subscribeToUserId(services.firebase, (userId) => {
+    function handleError(error) {
+      dispatch(accountLoadFailed(serializeError(error)));
+    }
+
+    function changeUser(userId) {
+      if (userId === currentUserId) {
+        return;
+      }
+      currentUserId = userId;
       stopSession();
       if (userId === null) {
         dispatch(sessionEnded());
       } else {
-        startSession(userId).catch((error) => dispatch(accountLoadFailed(serializeError(error))));
+        startSession(userId).catch(handleError);
       }
+    }
+
+    async function resumeLocalOwner() {
+      const owner = await readLocalOwner(services.database);
+      if (owner && sessionCount === 0) {
+        changeUser(owner.userId);
+      }
+    }
+
+    // Auth reports a stored user only after a request, which takes up to 60 s on a weak connection.
+    const restoreTimer = setTimeout(
+      () => resumeLocalOwner().catch(handleError),
+      AUTH_RESTORE_TIMEOUT_MS,
+    );
+    const unsubscribe = subscribeToUserId(services.firebase, (userId) => {
+      clearTimeout(restoreTimer);
+      changeUser(userId);
     });
     return () => {
+      clearTimeout(restoreTimer);
       unsubscribe();
       stopSession();
     };

@@ -1,10 +1,12 @@
 import { StatusBar } from "expo-status-bar";
 import * as SystemUI from "expo-system-ui";
 import { useEffect } from "react";
-import { useColorScheme } from "react-native";
+import { Appearance, useColorScheme } from "react-native";
 import { useSelector } from "react-redux";
 import { selectThemeName } from "../../store/preferencesSlice";
 import { THEMES, ThemeContext } from "../../theme";
+
+const NATIVE_COLOR_SCHEMES = { navy: "dark", light: "light", system: "unspecified" };
 
 export function ThemeProvider({ children }) {
   const themeName = useSelector(selectThemeName);
@@ -14,6 +16,12 @@ export function ThemeProvider({ children }) {
   useEffect(() => {
     SystemUI.setBackgroundColorAsync(theme.colors.background);
   }, [theme]);
+
+  // Native dialogs, such as the date picker and the share sheet, follow the app's color scheme.
+  useEffect(() => {
+    // react-native-web has no setColorScheme.
+    Appearance.setColorScheme?.(NATIVE_COLOR_SCHEMES[themeName]);
+  }, [themeName]);
 
   return (
     <ThemeContext value={theme}>

@@ -1,9 +1,12 @@
 import { StyleSheet, View } from "react-native";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { spacing } from "../../theme";
 import { Text } from "./Text";
 
 /** Lays out the label above a form control, and its error or hint and its counter below. */
 export function Field({ label, error, hint, counter, children, style }) {
+  useAnnouncement(error);
+
   return (
     <View style={[styles.field, style]}>
       {Boolean(label) && (

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from "react-native";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { STATUS_STYLES, getTint, radius, spacing, useColor, withAlpha } from "../../theme";
 import { Button } from "./Button";
 import { Icon } from "./Icon";
@@ -6,6 +7,7 @@ import { Text } from "./Text";
 
 export function Notice({ message, title, status = "info", icon, actionLabel, onAction, style }) {
   const color = useColor(STATUS_STYLES[status].color);
+  useAnnouncement(status !== "info" && [title, message].filter(Boolean).join(". "));
   return (
     <View
       style={[

@@ -1,7 +1,8 @@
-import { KeyboardAvoidingView, ScrollView, View } from "react-native";
+import { KeyboardAvoidingView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { BottomClearanceContext, useBottomClearance } from "../../hooks/useBottomClearance";
 import { createStyles, spacing } from "../../theme";
+import { FormScrollView } from "./FormScrollView";
 import { ThemedRefreshControl } from "./ThemedRefreshControl";
 
 export function Screen({
@@ -32,8 +33,7 @@ export function Screen({
       {header}
       <BottomClearanceContext value={contentClearance}>
         {isScrollable ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
+          <FormScrollView
             showsVerticalScrollIndicator={false}
             refreshControl={
               onRefresh && <ThemedRefreshControl refreshing={isRefreshing} onRefresh={onRefresh} />
@@ -46,7 +46,7 @@ export function Screen({
             ]}
           >
             {children}
-          </ScrollView>
+          </FormScrollView>
         ) : (
           <View style={[styles.content, hasGutter && styles.gutter, contentStyle]}>{children}</View>
         )}

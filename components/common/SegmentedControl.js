@@ -2,12 +2,13 @@ import { View } from "react-native";
 import { createStyles, radius, spacing } from "../../theme";
 import { Icon } from "./Icon";
 import { PressableScale } from "./PressableScale";
+import { TAB_LIST_ROLE } from "./tabListRole";
 import { Text } from "./Text";
 
 export function SegmentedControl({ options, value, onChange, style }) {
   const styles = useStyles();
   return (
-    <View accessibilityRole="tablist" style={[styles.track, style]}>
+    <View accessibilityRole={TAB_LIST_ROLE} style={[styles.track, style]}>
       {options.map((option) => {
         const isSelected = option.value === value;
         const color = isSelected ? "onFill" : "textSecondary";

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, {
   useAnimatedStyle,
@@ -10,6 +10,7 @@ import Animated, {
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { scheduleOnRN } from "react-native-worklets";
 import { createStyles, durations, radius, spacing } from "../../theme";
+import { FormScrollView } from "./FormScrollView";
 import { IconButton } from "./IconButton";
 import { IconTile } from "./IconTile";
 import { SheetModal } from "./SheetModal";
@@ -89,13 +90,12 @@ function SheetPanel({
         </View>
       </GestureDetector>
       {isScrollable ? (
-        <ScrollView
+        <FormScrollView
           alwaysBounceVertical={false}
-          keyboardShouldPersistTaps="handled"
           contentContainerStyle={[contentStyle, styles.fitted]}
         >
           {children}
-        </ScrollView>
+        </FormScrollView>
       ) : (
         <View style={[contentStyle, isFullHeight ? styles.fill : [styles.fitted, styles.shrunk]]}>
           {children}

@@ -1,4 +1,11 @@
-import { KeyboardAvoidingView, Platform, Pressable, StyleSheet } from "react-native";
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Platform,
+  Pressable,
+  StyleSheet,
+  View,
+} from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { ReactNativeModal } from "react-native-modal";
 import { useReducedMotion } from "react-native-reanimated";
@@ -7,38 +14,35 @@ import { BottomClearanceContext } from "../../hooks/useBottomClearance";
 import { durations, useTheme } from "../../theme";
 import { ToastHost } from "./ToastHost";
 
-// onModalHide fires before iOS has dismissed the view controller, and iOS drops a modal that is
-// presented during a dismissal.
-const NATIVE_DISMISSAL_MS = Platform.OS === "ios" ? 80 : 0;
-
 /** The native window of a sheet, which needs its own gesture root, keyboard handling and toasts. */
 export function SheetModal({ isVisible, onClose, onClosed, children }) {
   const { colors } = useTheme();
   const frame = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
-
-  function handleModalHide() {
-    if (onClosed) {
-      setTimeout(onClosed, NATIVE_DISMISSAL_MS);
-    }
-  }
+  // onModalHide fires before iOS has dismissed the view controller, and iOS drops a modal that is
+  // presented during a dismissal.
+  const closedProps = Platform.OS === "ios" ? { onDismiss: onClosed } : { onModalHide: onClosed };
 
   return (
     <ReactNativeModal
       isVisible={isVisible}
       onBackButtonPress={onClose}
-      onModalHide={handleModalHide}
+      // KeyboardAvoidingView ignores a keyboard that was open before it mounted.
+      onModalWillShow={Keyboard.dismiss}
+      {...closedProps}
       animationIn={isMotionReduced ? "fadeIn" : "slideInUp"}
       animationOut={isMotionReduced ? "fadeOut" : "slideOutDown"}
       animationInTiming={durations.sheet}
       animationOutTiming={durations.sheet}
       backdropTransitionInTiming={durations.sheet}
       backdropTransitionOutTiming={durations.sheet}
-      backdropColor={colors.scrim}
+      // Screen readers stop on the default backdrop, which has no label.
+      customBackdrop={<View style={[styles.fill, { backgroundColor: colors.scrim }]} />}
       backdropOpacity={0.62}
       deviceWidth={frame.width}
       deviceHeight={frame.height}
+      hideModalContentWhileAnimating
       statusBarTranslucent
       navigationBarTranslucent
       useNativeDriver

@@ -6,9 +6,16 @@ import { Text } from "./Text";
 
 const HIT_SLOP = (MIN_TARGET_SIZE - typography.small.lineHeight) / 2;
 
-export function TextLink({ label, onPress, hasChevron = false, style }) {
+export function TextLink({
+  label,
+  onPress,
+  hasChevron = false,
+  accessibilityRole = "button",
+  style,
+}) {
   return (
     <PressableScale
+      accessibilityRole={accessibilityRole}
       accessibilityLabel={label}
       hitSlop={HIT_SLOP}
       onPress={onPress}

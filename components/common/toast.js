@@ -1,15 +1,23 @@
+import { pull } from "es-toolkit";
 import { AccessibilityInfo } from "react-native";
-import Toast from "react-native-toast-message";
 import { playHaptic } from "../../services/haptics";
 import { getErrorMessage } from "../../translations/errorMessage";
 
 const DEFAULT_DURATION_MS = 3500;
 
+/** The function that displays a toast in each mounted ToastHost, the topmost last. */
+const hosts = [];
+
+/** Makes `displayToast(toast)` the receiver of new toasts. Returns a function that removes it. */
+export function addToastHost(displayToast) {
+  hosts.push(displayToast);
+  return () => pull(hosts, [displayToast]);
+}
+
 /** Shows toast in the topmost ToastHost until its `expiresAt`. */
 export function presentToast(toast) {
-  const remainingMs = toast.expiresAt - Date.now();
-  if (remainingMs > 0) {
-    Toast.show({ type: "card", props: { toast }, visibilityTime: remainingMs });
+  if (toast.expiresAt > Date.now()) {
+    hosts.at(-1)?.(toast);
   }
 }
 
@@ -22,8 +30,4 @@ export function showToast({ status = "success", durationMs = DEFAULT_DURATION_MS
 export function showErrorToast(error) {
   playHaptic("error");
   showToast({ status: "error", message: getErrorMessage(error) });
-}
-
-export function hideToast() {
-  Toast.hide();
 }

@@ -1,6 +1,7 @@
 import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
+import { act, render, screen, waitFor, within } from "@testing-library/react-native";
+import { AccessibilityInfo, Keyboard, View } from "react-native";
 import { ErrorBoundary } from "../../../components/app/ErrorBoundary";
 import { ActionSheet } from "../../../components/common/ActionSheet";
 import { Button } from "../../../components/common/Button";
@@ -37,6 +38,25 @@ test("a password field reveals its text", async () => {
   await pressButton(screen, "Show password");
 
   expect(screen.getByLabelText("Password")).toHaveProp("secureTextEntry", false);
+});
+
+test("VoiceOver reads a field's new error", () => {
+  render(<TextField label="Email" />);
+
+  screen.rerender(<TextField label="Email" error="Enter an email address." />);
+
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith(
+    "Enter an email address.",
+    { queue: true },
+  );
+});
+
+test("opening a sheet dismisses the keyboard", () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, "dismiss");
+
+  render(<Sheet title="Edit" isVisible onClose={jest.fn()} />);
+
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
 });
 
 test("ErrorBoundary renders its children again on Reload", async () => {
@@ -97,6 +117,23 @@ describe("toast", () => {
     act(() => showToast({ message: "Saved", durationMs: 100 }));
 
     await waitFor(() => expect(screen.queryByText("Saved")).toBeNull());
+  });
+
+  test("appears in the open sheet after the host below has rendered again", () => {
+    const renderTree = (isSheetVisible) => (
+      <>
+        <View testID="sheet">
+          <Sheet title="Edit" isVisible={isSheetVisible} onClose={jest.fn()} />
+        </View>
+        <ToastHost />
+      </>
+    );
+    render(renderTree(false));
+    screen.rerender(renderTree(true));
+
+    act(() => showToast({ message: "Saved" }));
+
+    expect(within(screen.getByTestId("sheet")).getByText("Saved")).toBeOnTheScreen();
   });
 
   test("stays visible when the sheet that showed it closes", () => {

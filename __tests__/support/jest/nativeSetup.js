@@ -29,6 +29,19 @@ jest.mock("@react-native-community/datetimepicker", () => ({
   DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
 }));
 
+// The preset's Modal never calls onDismiss, which iOS does once the modal has gone.
+jest.mock("react-native/Libraries/Modal/Modal", () => {
+  const { default: PresetModal } = jest.requireActual("@react-native/jest-preset/jest/mocks/Modal");
+  class Modal extends PresetModal {
+    componentDidUpdate(previousProps) {
+      if (previousProps.visible && !this.props.visible) {
+        this.props.onDismiss?.();
+      }
+    }
+  }
+  return { __esModule: true, default: Modal };
+});
+
 // FlashList renders only the rows that fit, so it needs sizes. Its own jestSetup breaks the import.
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
   const screenLayout = { x: 0, y: 0, width: 390, height: 844 };

@@ -5,6 +5,9 @@ const SETTINGS = {
   EXPO_PUBLIC_FIREBASE_API_KEY: "key",
   EXPO_PUBLIC_FIREBASE_PROJECT_ID: "project",
   EXPO_PUBLIC_FIREBASE_APP_ID: "app",
+  EXPO_PUBLIC_TERMS_URL: "https://example.com/terms",
+  EXPO_PUBLIC_PRIVACY_URL: "https://example.com/privacy",
+  EXPO_PUBLIC_SUPPORT_URL: "https://example.com/support",
   EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID: "1-web.apps.googleusercontent.com",
   EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID: "1-ios.apps.googleusercontent.com",
 };
