@@ -7,6 +7,7 @@ const OPTIONS = {
   theme: { type: "string", default: "navy,light" },
   size: { type: "string", default: "390x844" },
   scale: { type: "string", default: "1" },
+  "font-scale": { type: "string", default: "1" },
   "no-posters": { type: "boolean", default: false },
   out: { type: "string", default: "screenshots" },
 };
@@ -22,6 +23,14 @@ function parseVariant(theme, size) {
   return { name: `${theme}.${size}`, theme, viewport: { width, height } };
 }
 
+function parseScale(values, name) {
+  const scale = Number(values[name]);
+  if (!(scale > 0)) {
+    throw new CommandError(`--${name} must be a positive number, received "${values[name]}"`);
+  }
+  return scale;
+}
+
 export function parseOptions(args) {
   const { values, positionals } = parseArgs({ args, options: OPTIONS, allowPositionals: true });
   const themes = values.theme.split(",");
@@ -29,7 +38,8 @@ export function parseOptions(args) {
   return {
     names: positionals,
     variants: sizes.flatMap((size) => themes.map((theme) => parseVariant(theme, size))),
-    scale: Number(values.scale),
+    scale: parseScale(values, "scale"),
+    fontScale: parseScale(values, "font-scale"),
     hasPosters: !values["no-posters"],
     outputDirectory: path.resolve(values.out),
   };

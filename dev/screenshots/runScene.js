@@ -3,6 +3,7 @@ import { stripVTControlCharacters } from "node:util";
 import { createUniqueAccount } from "../seed/createAccount.js";
 import { DEMO_USERS } from "../seed/demoUsers.js";
 import { createLocalStorage } from "./createLocalStorage.js";
+import { emulateFontScale } from "./emulateFontScale.js";
 import { createCapture } from "./variants.js";
 
 const STEP_TIMEOUT_MS = 20_000;
@@ -29,6 +30,7 @@ async function runSteps(scene, { page, user, context, options }) {
   const server = { context, user, users: DEMO_USERS };
   const data = await scene.setup?.(server);
   const capture = await createCapture(page, options);
+  await emulateFontScale(page, options.fontScale);
   await page.goto((typeof scene.path === "function" ? scene.path(data) : scene.path) ?? "/");
   page.setDefaultTimeout(STEP_TIMEOUT_MS);
   await scene.run({
