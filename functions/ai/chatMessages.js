@@ -89,5 +89,10 @@ export function parseCandidates(completion) {
   if (!reply.success) {
     throw new AppError("ai-invalid-reply", "message.content must be JSON with a picks array");
   }
-  return reply.data.picks.flatMap((pick) => candidateSchema.safeParse(pick).data ?? []);
+  const { picks } = reply.data;
+  const candidates = picks.flatMap((pick) => candidateSchema.safeParse(pick).data ?? []);
+  if (picks.length > 0 && candidates.length === 0) {
+    throw new AppError("ai-invalid-reply", `None of ${picks.length} picks matches the schema`);
+  }
+  return candidates;
 }

@@ -86,6 +86,11 @@ test.each([
     respond: createMessageResponder({ content: '{"picks": [Alien]}' }),
   },
   {
+    failure: "a reply of invalid picks",
+    code: "ai-invalid-reply",
+    respond: createMessageResponder({ content: '{"picks": [{"title": "Alien"}]}' }),
+  },
+  {
     failure: "an HTML page",
     code: "ai-invalid-reply",
     respond: (response) => response.writeHead(200, { "content-type": "text/html" }).end("<html>"),

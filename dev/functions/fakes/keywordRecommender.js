@@ -1,57 +1,89 @@
-import { intersection, maxBy, orderBy } from "es-toolkit";
-import { getWords, parseMood } from "./parseMood.js";
+import { difference, intersection, maxBy, orderBy, sumBy } from "es-toolkit";
+import { buildReason } from "./buildReason.js";
+import { getWords, parsePrompt } from "./parsePrompt.js";
 
-function matchTitle(title, mood, genreWeights) {
+/** Returns the title that the request names, as in "something like Alien". */
+function findExample(titles, { text }) {
+  const [, exampleText = ""] = text.match(/\b(?:liked?|loved|similar to) (.+)/) ?? [];
+  const exampleKey = `${getWords(exampleText).join(" ")} `;
+  const examples = titles.filter(({ name }) =>
+    exampleKey.startsWith(`${getWords(name).join(" ")} `),
+  );
+  return maxBy(examples, ({ name }) => name.length);
+}
+
+function meetsConstraints(title, request) {
+  return (
+    (!request.type || title.type === request.type) &&
+    title.year >= request.minYear &&
+    title.year <= request.maxYear &&
+    (title.runtimeMinutes ?? 0) <= request.maxRuntimeMinutes &&
+    intersection(title.genres, request.excludedGenres).length === 0
+  );
+}
+
+/** Returns the Jaccard index of the title's genres and `genres`. */
+function getGenreOverlap(title, genres) {
+  const sharedCount = intersection(title.genres, genres).length;
+  return sharedCount && sharedCount / (title.genres.length + genres.length - sharedCount);
+}
+
+function scoreMood(title, { genres, avoidedGenres = [], plotPattern }, requestedGenres) {
+  const clashingGenres = intersection(title.genres, difference(avoidedGenres, requestedGenres));
+  const hasMatchingPlot = plotPattern?.test(title.plot?.toLowerCase() ?? "");
+  return (
+    6 + 2 * getGenreOverlap(title, genres) + (hasMatchingPlot ? 3 : 0) - 2 * clashingGenres.length
+  );
+}
+
+function matchTitle(title, { request, example, genreWeights }) {
+  const isRequested = (name) => request.text.includes(name.toLowerCase());
   const getWeight = (genre) => genreWeights[genre] ?? 0;
-  const text = [title.name, title.plot, ...title.directors, ...(title.cast ?? [])].join(" ");
-  const genres = intersection(title.genres, mood.genres);
-  const keywords = intersection(mood.keywords, getWords(text));
+  const requestedGenres = request.moods.map(({ genres }) => genres[0]);
+  const moods = request.moods.filter(({ genres }) => title.genres.includes(genres[0]));
+  const person = [...title.directors, ...(title.cast ?? [])].find(
+    (name) => name.includes(" ") && isRequested(name),
+  );
+  const keywords = intersection(request.keywords, getWords(`${title.name} ${title.plot ?? ""}`));
   const tasteGenre = maxBy(
     title.genres.filter((genre) => getWeight(genre) > 0),
     getWeight,
   );
+  // Beside a recognized mood, a shared word is usually a coincidence.
+  const keywordWeight = request.moods.length > 0 || example ? 0.5 : 5;
   const score =
-    4 * Math.min(genres.length, 2) +
-    5 * keywords.length +
+    sumBy(moods, (mood) => scoreMood(title, mood, requestedGenres)) +
+    (person ? 12 : 0) +
+    (title.language && isRequested(title.language) ? 12 : 0) +
+    (example ? 8 * getGenreOverlap(title, example.genres) : 0) +
+    (example ? 4 * intersection(title.directors, example.directors).length : 0) +
+    keywordWeight * keywords.length +
     0.1 * getWeight(tasteGenre) +
     0.6 * (title.rating ?? 0) +
     0.3 * Math.log1p(title.popularity);
-  return { title, genres, keywords, tasteGenre, score };
-}
-
-function describeMatch({ genres, keywords, tasteGenre }) {
-  const [firstGenre, secondGenre] = genres.map((genre) => genre.toLowerCase());
-  if (keywords.length > 0) return `A close match for “${keywords.join(" ")}”`;
-  if (secondGenre) return `Just the mix of ${firstGenre} and ${secondGenre} for this mood`;
-  if (firstGenre) return `A standout ${firstGenre} pick for this mood`;
-  if (tasteGenre) return `Right in line with your taste for ${tasteGenre.toLowerCase()}`;
-  return "A crowd favorite you haven't seen yet";
-}
-
-function buildReason(match) {
-  const leadActor = match.title.cast?.[0];
-  return `${describeMatch(match)}${leadActor ? `, with ${leadActor} in the lead` : ""}.`;
+  return { title, person, example, moods, keywords, tasteGenre, score };
 }
 
 /** Returns a language model stand-in that ranks `loadTitles()` by keywords and taste. */
 export function createKeywordRecommender(loadTitles) {
   return {
     async recommendTitles({ prompt, taste, candidateCount }) {
-      const mood = parseMood(prompt);
+      const titles = loadTitles();
+      const request = parsePrompt(prompt);
+      const example = findExample(titles, request);
       const seenTitles = [...taste.watchedTitles, ...taste.favoriteTitles];
-      const matches = loadTitles()
-        .filter((title) => !mood.type || title.type === mood.type)
-        .filter((title) => intersection(title.genres, mood.excludedGenres).length === 0)
+      const matches = titles
+        .filter((title) => title !== example && meetsConstraints(title, request))
         .filter(
           ({ name, year }) => !seenTitles.some((seen) => seen.name === name && seen.year === year),
         )
-        .map((title) => matchTitle(title, mood, taste.genreWeights));
+        .map((title) => matchTitle(title, { request, example, genreWeights: taste.genreWeights }));
 
       return orderBy(matches, ["score"], ["desc"])
         .slice(0, candidateCount)
-        .map((match) => {
+        .map((match, index) => {
           const { name, year, type } = match.title;
-          return { name, year, type, reason: buildReason(match) };
+          return { name, year, type, reason: buildReason(match, index) };
         });
     },
   };
