@@ -96,7 +96,16 @@ async function hostPolls(host, member, question) {
   return votePollId;
 }
 
-async function discussReview(reviewer, commenters) {
+function addReport(reporter, target) {
+  return addDoc(collection(reporter.firestore, "reports"), {
+    reporterId: reporter.uid,
+    ...target,
+    reason: "spam",
+    createdAt: serverTimestamp(),
+  });
+}
+
+async function discussReview(reviewer, { commenters, reporter }) {
   const id = `reviewed_${reviewer.uid}_${HEAT_ID}`;
   for (const commenter of commenters) {
     const comment = await addComment(
@@ -104,6 +113,11 @@ async function discussReview(reviewer, commenters) {
       commenter,
       commenter.displayName,
     );
+    await addReport(reporter, {
+      targetType: "comment",
+      targetId: comment.path.replace("activity/", ""),
+      targetUserId: commenter.uid,
+    });
     const filter = { commentPath: comment.path };
     await waitUntil(
       async () => (await readAdminCollection(`users/${reviewer.uid}/inbox`, filter)).length > 0,
@@ -113,14 +127,7 @@ async function discussReview(reviewer, commenters) {
 
 async function blockAndReport(reporter, target) {
   await addBlock(reporter, target);
-  await addDoc(collection(reporter.firestore, "reports"), {
-    reporterId: reporter.uid,
-    targetType: "user",
-    targetId: target.uid,
-    targetUserId: target.uid,
-    reason: "spam",
-    createdAt: serverTimestamp(),
-  });
+  await addReport(reporter, { targetType: "user", targetId: target.uid, targetUserId: target.uid });
 }
 
 /**
@@ -134,7 +141,7 @@ export async function exerciseEveryFeature(user, { friend, bystander, blockedUse
   await callAccountServices(user, text);
   const listId = await shareList(user, friend, text);
   const votePollId = await hostPolls(user, friend, text);
-  await discussReview(user, [bystander, friend]);
+  await discussReview(user, { commenters: [bystander, friend], reporter: blockedUser });
   await blockAndReport(user, blockedUser);
   await blockAndReport(blockedUser, user);
   return { listId, votePollId };

@@ -6,12 +6,12 @@ import { DEFAULT_NOTIFICATIONS } from "@backrow/domain/users";
 import { FieldValue } from "firebase-admin/firestore";
 import { assertKnownTimeZone } from "./timeZone.js";
 
-function buildAccountDocuments({ userId, input, avatarUrl, createdAt }) {
+function buildAccountDocuments({ userId, input, createdAt }) {
   const { username, displayName, avatarColor, country, genres, services, timeZone } = input;
   const updatedAt = FieldValue.serverTimestamp();
   const documents = {
     [`usernames/${username}`]: { userId },
-    [`profiles/${userId}`]: { username, displayName, avatarColor, avatarUrl, createdAt },
+    [`profiles/${userId}`]: { username, displayName, avatarColor, avatarUrl: null, createdAt },
     [`users/${userId}`]: {
       country,
       genres,
@@ -40,36 +40,34 @@ function buildAccountDocuments({ userId, input, avatarUrl, createdAt }) {
 }
 
 /** An ID token stays valid for up to an hour after its user is deleted. */
-async function getAuthUser(auth, userId) {
+async function assertAuthUserExists(auth, userId) {
   const { users } = await auth.getUsers([{ uid: userId }]);
   if (users.length === 0) {
     throw new AppError("unauthenticated", `Auth user ${userId} does not exist`);
   }
-  return users[0];
 }
 
 /** Reserves the username and creates the account's documents. A repeated call changes nothing. */
 export async function completeOnboarding({ firestore, auth, getNow }, { userId, input }) {
   assertKnownTimeZone(input.timeZone);
-  const { photoURL = null } = await getAuthUser(auth, userId);
+  await assertAuthUserExists(auth, userId);
 
   await firestore.runTransaction(async (transaction) => {
-    const [user, username] = await transaction.getAll(
+    const [user, profile, username] = await transaction.getAll(
       firestore.doc(`users/${userId}`),
+      firestore.doc(`profiles/${userId}`),
       firestore.doc(`usernames/${input.username}`),
     );
     if (user.exists) {
       return;
     }
+    if (profile.exists) {
+      throw new AppError("account-not-found", `The deletion of users/${userId} is unfinished`);
+    }
     if (username.exists) {
       throw new AppError("username-taken", `username "${input.username}" belongs to another user`);
     }
-    const documents = buildAccountDocuments({
-      userId,
-      input,
-      avatarUrl: photoURL,
-      createdAt: getNow(),
-    });
+    const documents = buildAccountDocuments({ userId, input, createdAt: getNow() });
     for (const [path, data] of Object.entries(documents)) {
       transaction.set(firestore.doc(path), data);
     }

@@ -4,6 +4,7 @@ import { deleteQueryResults } from "../common/documents.js";
 import { removeUserFromPolls } from "../polls/removeUserFromPolls.js";
 import { drainQuery } from "./drainQuery.js";
 import {
+  ACTIVITY_ID_VERBS,
   PARENT_COLLECTIONS,
   USER_FIELDS_BY_COLLECTION,
   USER_FIELDS_BY_COLLECTION_GROUP,
@@ -70,6 +71,19 @@ function deleteLeafDocuments(firestore, userId) {
   ]);
 }
 
+/** A report of anyone's comment on the user's event holds the event's id, and so the user's. */
+function deleteCommentReports(firestore, userId) {
+  const reports = firestore.collection("reports");
+  return Promise.all(
+    ACTIVITY_ID_VERBS.map((verb) => {
+      const prefix = `${verb}_${userId}_`;
+      return deleteQueryResults(
+        reports.where("targetId", ">=", prefix).where("targetId", "<", `${prefix}\uf8ff`),
+      );
+    }),
+  );
+}
+
 function deleteProfile(firestore, userId) {
   return firestore.runTransaction(async (transaction) => {
     const profile = await transaction.get(firestore.doc(`profiles/${userId}`));
@@ -92,6 +106,7 @@ export async function deleteAccountData(context, { userId, token }) {
   await deleteParentDocuments(firestore, userId);
   await removeFromSharedDocuments(context, userId);
   await deleteLeafDocuments(firestore, userId);
+  await deleteCommentReports(firestore, userId);
   await firestore.recursiveDelete(userRef);
 
   // Last, because a profile without a user document marks an unfinished deletion.

@@ -29,3 +29,6 @@ export const PARENT_COLLECTIONS = [
   { collectionId: "activity", userField: "actorId", subcollectionId: "comments" },
   { collectionId: "lists", userField: "ownerId", subcollectionId: "items" },
 ];
+
+/** An event's id starts with `{verb}_{actorId}_`. */
+export const ACTIVITY_ID_VERBS = ["favorited", "reviewed", "saved", "watched"];

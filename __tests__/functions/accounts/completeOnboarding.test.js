@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { completeOnboarding } from "../../../functions/accounts/completeOnboarding";
 import {
   adminAuth,
+  adminFirestore,
   callHandler,
   createTestClient,
   createTestUser,
@@ -121,4 +122,22 @@ test("refuses a deleted user whose ID token has not expired", async () => {
   const request = callHandler(completeOnboarding, { user, input: buildInput() });
 
   await expect(request).rejects.toMatchObject({ code: "unauthenticated" });
+});
+
+test("refuses a user whose deletion is unfinished", async () => {
+  const user = await createTestUser();
+  await adminFirestore.doc(`users/${user.uid}`).delete();
+
+  const request = user.call("completeOnboarding", buildInput());
+
+  await expect(request).rejects.toMatchObject({ code: "account-not-found" });
+});
+
+test("does not publish the sign-in provider's photo", async () => {
+  const user = await createTestUser({ isOnboarded: false });
+  await adminAuth.updateUser(user.uid, { photoURL: "https://photos.example/ada.png" });
+
+  await user.call("completeOnboarding", buildInput());
+
+  expect(await readAdminDocument(`profiles/${user.uid}`)).toMatchObject({ avatarUrl: null });
 });
