@@ -18,15 +18,16 @@ export function useProPurchase() {
   }
 
   async function restorePurchase() {
-    purchase.reset();
     playResultHaptic(await startRestore());
   }
 
   return {
     purchaseProduct,
     restorePurchase,
-    isPurchasing: purchase.isLoading,
-    isRestoring: restore.isLoading,
-    error: purchase.error ?? restore.error,
+    // After success the offer stays until the user document arrives.
+    isPurchasing: purchase.isLoading || purchase.isSuccess,
+    isRestoring: restore.isLoading || restore.isSuccess,
+    isUnconfirmed: purchase.error?.code === "purchase-unconfirmed",
+    error: restore.error ?? purchase.error,
   };
 }

@@ -78,6 +78,10 @@ export function getProviderDisplayName({ auth }) {
   return auth.currentUser?.displayName ?? "";
 }
 
+export function getAccountEmail({ auth }) {
+  return auth.currentUser?.email ?? null;
+}
+
 /** Also resolves for an unknown email, so that the result does not reveal who has an account. */
 export async function sendPasswordReset({ auth }, email) {
   const request = sendPasswordResetEmail(auth, email).catch((error) => {

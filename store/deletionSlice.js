@@ -1,6 +1,9 @@
 import { createAsyncThunk, createSlice } from "@reduxjs/toolkit";
 import { runAccountDeletion } from "../services/accountDeletion";
 import { serializeError } from "../services/errors";
+import { sessionStarted } from "./actions";
+
+const initialState = { isRunning: false, error: null };
 
 /** Outlives the screen that starts it, which unmounts as soon as the user document is deleted. */
 export const deleteAccount = createAsyncThunk(
@@ -11,7 +14,7 @@ export const deleteAccount = createAsyncThunk(
 
 export const deletionSlice = createSlice({
   name: "deletion",
-  initialState: { isRunning: false, error: null },
+  initialState,
   reducers: {
     deletionErrorDismissed(state) {
       state.error = null;
@@ -19,8 +22,10 @@ export const deletionSlice = createSlice({
   },
   extraReducers: (builder) =>
     builder
+      // A failure that ends the session arrives after sessionEnded has reset this slice.
+      .addCase(sessionStarted, () => initialState)
       .addCase(deleteAccount.pending, () => ({ isRunning: true, error: null }))
-      .addCase(deleteAccount.fulfilled, () => ({ isRunning: false, error: null }))
+      .addCase(deleteAccount.fulfilled, () => initialState)
       .addCase(deleteAccount.rejected, (state, { error }) => ({ isRunning: false, error })),
 });
 

@@ -9,7 +9,7 @@ import { TextLink } from "../common/TextLink";
 import { PosterWall } from "./PosterWall";
 import { Wordmark } from "./Wordmark";
 
-/** The frame of the signed-out screens. The `switch…` props describe the link under the card. */
+/** The frame of the signed-out screens. The `switch…` props describe the link under the title. */
 export function AuthLayout({ title, children, switchPrompt, switchLabel, onSwitch }) {
   const { t } = useTranslation("auth");
   const insets = useSafeAreaInsets();
@@ -23,17 +23,19 @@ export function AuthLayout({ title, children, switchPrompt, switchLabel, onSwitc
         </Text>
       </View>
       <Card style={styles.card}>
-        <Text accessibilityRole="header" variant="heading">
-          {title}
-        </Text>
+        <View style={styles.heading}>
+          <Text accessibilityRole="header" variant="heading">
+            {title}
+          </Text>
+          <View style={styles.switch}>
+            <Text variant="small" color="textSecondary">
+              {switchPrompt}
+            </Text>
+            <TextLink label={switchLabel} onPress={onSwitch} />
+          </View>
+        </View>
         {children}
       </Card>
-      <View style={styles.switch}>
-        <Text variant="small" color="textSecondary">
-          {switchPrompt}
-        </Text>
-        <TextLink label={switchLabel} onPress={onSwitch} />
-      </View>
     </Screen>
   );
 }
@@ -47,11 +49,6 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.lg,
   },
   card: { gap: spacing.md, marginHorizontal: spacing.gutter, borderRadius: radius.sheet },
-  switch: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    justifyContent: "center",
-    gap: 6,
-    paddingTop: spacing.lg,
-  },
+  heading: { gap: spacing.xs },
+  switch: { flexDirection: "row", flexWrap: "wrap", columnGap: 6 },
 });

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { Button } from "../common/Button";
 import { FormField } from "../common/FormField";
 import { EmailField } from "./EmailField";
+import { LegalLinks } from "./LegalLinks";
 import { ProviderButtons } from "./ProviderButtons";
 import { RequestErrorNotice } from "./RequestErrorNotice";
 
@@ -31,6 +32,7 @@ export function CredentialsForm({ form, request, submitLabel, onSubmit, password
       <RequestErrorNotice error={request.error} />
       <Button label={submitLabel} isLoading={request.isLoading} onPress={submitForm} />
       <ProviderButtons />
+      <LegalLinks note={t("legal.agreement")} />
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, StyleSheet } from "react-native";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { spacing, useTheme } from "../../theme";
 import { Avatar } from "../common/Avatar";
 import { Card } from "../common/Card";
@@ -52,10 +52,12 @@ export function IdentityStep({ form, answers, usernameStatus, onSubmit }) {
       <Field label={t("avatarColor.label")}>
         <Card style={styles.avatarCard}>
           <Avatar user={answers} size={80} />
-          <AvatarColorPicker
-            value={answers.avatarColor}
-            onChange={(avatarColor) => form.setValue("avatarColor", avatarColor)}
-          />
+          <View style={styles.colors}>
+            <AvatarColorPicker
+              value={answers.avatarColor}
+              onChange={(avatarColor) => form.setValue("avatarColor", avatarColor)}
+            />
+          </View>
         </Card>
       </Field>
     </>
@@ -63,10 +65,6 @@ export function IdentityStep({ form, answers, usernameStatus, onSubmit }) {
 }
 
 const styles = StyleSheet.create({
-  avatarCard: {
-    alignItems: "center",
-    gap: spacing.md,
-    paddingHorizontal: spacing.md,
-    paddingBottom: spacing.md,
-  },
+  avatarCard: { flexDirection: "row", alignItems: "center", gap: spacing.md, padding: spacing.md },
+  colors: { flex: 1 },
 });

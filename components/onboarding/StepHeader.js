@@ -1,32 +1,23 @@
 import { range } from "es-toolkit";
-import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { BackHandler, Platform, View } from "react-native";
-import { useDispatch } from "react-redux";
-import { signOutUser } from "../../store/session";
+import { View } from "react-native";
+import { useHardwareBack } from "../../hooks/useHardwareBack";
+import { useSignOut } from "../../hooks/useSignOut";
 import { createStyles, radius, spacing } from "../../theme";
 import { IconButton } from "../common/IconButton";
 import { Text } from "../common/Text";
 import { TextLink } from "../common/TextLink";
 
-/** Also handles Android's back button while it is mounted. */
 function BackButton({ onBack }) {
   const { t } = useTranslation();
-  useEffect(() => {
-    if (Platform.OS !== "android") return;
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      onBack();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onBack]);
+  useHardwareBack(onBack);
   return <IconButton icon="chevron-back" label={t("back")} onPress={onBack} />;
 }
 
 export function StepHeader({ stepIndex, stepCount, onBack }) {
   const { t } = useTranslation("onboarding");
   const styles = useStyles();
-  const dispatch = useDispatch();
+  const signOut = useSignOut();
   const stepNumber = stepIndex + 1;
 
   return (
@@ -43,7 +34,7 @@ export function StepHeader({ stepIndex, stepCount, onBack }) {
         ))}
       </View>
       {stepIndex === 0 ? (
-        <TextLink label={t("auth:session.signOut")} onPress={() => dispatch(signOutUser())} />
+        <TextLink label={t("auth:session.signOut")} onPress={signOut} />
       ) : (
         <Text aria-hidden variant="caption" color="textSecondary">
           {stepNumber}/{stepCount}

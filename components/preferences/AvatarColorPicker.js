@@ -5,7 +5,7 @@ import { AVATAR_FILLS, MIN_TARGET_SIZE, radius } from "../../theme";
 import { Icon } from "../common/Icon";
 import { PressableScale } from "../common/PressableScale";
 
-const SWATCH_SIZE = 34;
+const SWATCH_SIZE = 36;
 
 export function AvatarColorPicker({ value, onChange }) {
   const { t } = useTranslation("onboarding");
@@ -13,7 +13,7 @@ export function AvatarColorPicker({ value, onChange }) {
     <View
       accessibilityRole="radiogroup"
       accessibilityLabel={t("avatarColor.label")}
-      style={styles.row}
+      style={styles.grid}
     >
       {AVATAR_COLORS.map((name) => (
         <PressableScale
@@ -21,11 +21,12 @@ export function AvatarColorPicker({ value, onChange }) {
           accessibilityRole="radio"
           accessibilityLabel={t(`avatarColor.${name}`)}
           aria-checked={name === value}
-          hitSlop={(MIN_TARGET_SIZE - SWATCH_SIZE) / 2}
           onPress={() => onChange(name)}
-          style={[styles.swatch, { backgroundColor: AVATAR_FILLS[name] }]}
+          style={styles.cell}
         >
-          {name === value && <Icon name="checkmark" color="onFill" />}
+          <View style={[styles.swatch, { backgroundColor: AVATAR_FILLS[name] }]}>
+            {name === value && <Icon name="checkmark" color="onFill" />}
+          </View>
         </PressableScale>
       ))}
     </View>
@@ -33,13 +34,8 @@ export function AvatarColorPicker({ value, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    alignSelf: "stretch",
-    minHeight: MIN_TARGET_SIZE,
-    flexDirection: "row",
-    alignItems: "center",
-    justifyContent: "space-between",
-  },
+  grid: { flexDirection: "row", flexWrap: "wrap" },
+  cell: { width: "25%", height: MIN_TARGET_SIZE, alignItems: "center", justifyContent: "center" },
   swatch: {
     width: SWATCH_SIZE,
     height: SWATCH_SIZE,

@@ -24,7 +24,7 @@ function GenreTile({ genre, isSelected }) {
         style={styles.watermark}
       />
       <Icon name={isSelected ? "checkmark-circle" : `${icon}-outline`} size={22} color={color} />
-      <Text variant="bodyStrong" numberOfLines={1}>
+      <Text variant="bodyStrong" numberOfLines={1} adjustsFontSizeToFit>
         {genre}
       </Text>
     </View>

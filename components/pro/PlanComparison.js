@@ -1,7 +1,7 @@
 import { LIMITS } from "@backrow/domain/limits";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
-import { createStyles, getTint, spacing } from "../../theme";
+import { View, useWindowDimensions } from "react-native";
+import { MAX_FONT_SCALE, createStyles, getTint, spacing } from "../../theme";
 import { Card } from "../common/Card";
 import { Icon } from "../common/Icon";
 import { Text } from "../common/Text";
@@ -12,7 +12,13 @@ function formatLimit(t, value) {
   return value === Infinity ? t("comparison.unlimited") : String(value);
 }
 
-function BenefitRow({ limitName, isHighlighted }) {
+/** The value columns grow with the text, so that "Unlimited" stays on one line. */
+function getColumnStyles(fontScale) {
+  const scale = Math.min(fontScale, MAX_FONT_SCALE);
+  return { free: { width: 40 * scale }, pro: { width: 76 * scale } };
+}
+
+function BenefitRow({ limitName, isHighlighted, columnStyles }) {
   const { t } = useTranslation("pro");
   const styles = useStyles();
   const label = t(`comparison.${limitName}`);
@@ -28,10 +34,10 @@ function BenefitRow({ limitName, isHighlighted }) {
       <Text variant="small" weight="semiBold" style={styles.label}>
         {label}
       </Text>
-      <Text variant="small" color="textSecondary" align="center" style={styles.freeColumn}>
+      <Text variant="small" color="textSecondary" align="center" style={columnStyles.free}>
         {free}
       </Text>
-      <Text variant="small" weight="bold" color="pro" align="center" style={styles.proColumn}>
+      <Text variant="small" weight="bold" color="pro" align="center" style={columnStyles.pro}>
         {pro}
       </Text>
     </View>
@@ -41,16 +47,17 @@ function BenefitRow({ limitName, isHighlighted }) {
 export function PlanComparison({ highlightedLimitName }) {
   const { t } = useTranslation("pro");
   const styles = useStyles();
+  const columnStyles = getColumnStyles(useWindowDimensions().fontScale);
   return (
     <Card style={styles.card}>
       <View aria-hidden style={styles.row}>
         <Text variant="overline" color="textSecondary" style={styles.label}>
           {t("comparison.title")}
         </Text>
-        <Text variant="overline" color="textSecondary" align="center" style={styles.freeColumn}>
+        <Text variant="overline" color="textSecondary" align="center" style={columnStyles.free}>
           {t("comparison.free")}
         </Text>
-        <Text variant="overline" color="pro" align="center" style={styles.proColumn}>
+        <Text variant="overline" color="pro" align="center" style={columnStyles.pro}>
           {t("comparison.pro")}
         </Text>
       </View>
@@ -58,6 +65,7 @@ export function PlanComparison({ highlightedLimitName }) {
         <BenefitRow
           key={limitName}
           limitName={limitName}
+          columnStyles={columnStyles}
           isHighlighted={limitName === highlightedLimitName}
         />
       ))}
@@ -73,11 +81,9 @@ const useStyles = createStyles(({ colors }) => ({
     gap: spacing.sm,
     paddingVertical: 10,
     paddingLeft: spacing.lg,
-    paddingRight: spacing.xs,
+    paddingRight: spacing.sm,
   },
   divider: { borderTopWidth: 1, borderTopColor: colors.border },
   highlighted: { backgroundColor: getTint(colors.pro) },
   label: { flex: 1 },
-  freeColumn: { width: 46 },
-  proColumn: { width: 86 },
 }));

@@ -14,10 +14,13 @@ function PlanOption({ product, savingsPercent, isSelected, onPress }) {
   const { t } = useTranslation("pro");
   const styles = useStyles();
   const plan = t(`paywall.plans.${product.period}`);
+  const savings =
+    savingsPercent > 0 ? t("paywall.savings", { percent: savingsPercent }) : undefined;
   return (
     <Card
       accessibilityRole="radio"
       accessibilityLabel={t("paywall.planLabel", { plan, price: formatPrice(product) })}
+      accessibilityHint={savings}
       aria-checked={isSelected}
       onPress={onPress}
       style={[styles.fill, styles.option, isSelected && styles.selected]}
@@ -38,11 +41,11 @@ function PlanOption({ product, savingsPercent, isSelected, onPress }) {
       <Text variant="caption" weight="regular" color="textSecondary">
         {product.period === "month" ? t("paywall.billedMonthly") : formatMonthlyPrice(product)}
       </Text>
-      {savingsPercent > 0 && (
+      {savings && (
         <View style={styles.savings}>
           <GradientFill gradient="proFill" />
           <Text variant="caption" color="onFill">
-            {t("paywall.savings", { percent: savingsPercent })}
+            {savings}
           </Text>
         </View>
       )}
@@ -51,9 +54,14 @@ function PlanOption({ product, savingsPercent, isSelected, onPress }) {
 }
 
 export function PlanPicker({ products, selectedProductId, onChange }) {
+  const { t } = useTranslation("pro");
   const styles = useStyles();
   return (
-    <View accessibilityRole="radiogroup" style={styles.options}>
+    <View
+      accessibilityRole="radiogroup"
+      accessibilityLabel={t("paywall.plansLabel")}
+      style={styles.options}
+    >
       {products.map((product) => (
         <PlanOption
           key={product.id}

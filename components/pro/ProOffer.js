@@ -6,10 +6,10 @@ import { useGetProductsQuery } from "../../store/billingApi";
 import { getErrorMessage } from "../../translations/errorMessage";
 import { formatDate } from "../../utils/format";
 import { formatPrice } from "../../utils/prices";
+import { LegalLinks } from "../auth/LegalLinks";
 import { Button } from "../common/Button";
 import { Notice } from "../common/Notice";
 import { Screen } from "../common/Screen";
-import { Text } from "../common/Text";
 import { PlanComparison } from "./PlanComparison";
 import { PlanPicker, PlanPickerSkeleton } from "./PlanPicker";
 import { ProHero } from "./ProHero";
@@ -23,7 +23,8 @@ const NOTICE_STATUSES = {
 
 function PurchaseActions({ product }) {
   const { t } = useTranslation("pro");
-  const { purchaseProduct, restorePurchase, isPurchasing, isRestoring, error } = useProPurchase();
+  const { purchaseProduct, restorePurchase, isPurchasing, isRestoring, isUnconfirmed, error } =
+    useProPurchase();
   return (
     <>
       {error && (
@@ -33,7 +34,7 @@ function PurchaseActions({ product }) {
         variant="pro"
         label={t("paywall.purchase", { price: formatPrice(product) })}
         isLoading={isPurchasing}
-        isDisabled={isRestoring || error?.code === "purchase-unconfirmed"}
+        isDisabled={isRestoring || isUnconfirmed}
         onPress={() => purchaseProduct(product.id)}
       />
       <Button
@@ -63,7 +64,7 @@ export function ProOffer({ header }) {
       <Notice
         status="warning"
         title={t("paywall.unavailableTitle")}
-        message={getErrorMessage(error)}
+        message={error ? getErrorMessage(error) : t("errors.store-unavailable")}
         actionLabel={t("common:retry")}
         onAction={refetch}
       />
@@ -85,9 +86,7 @@ export function ProOffer({ header }) {
       )}
       {!product && isFetching && <PlanPickerSkeleton />}
       <PlanComparison />
-      <Text variant="caption" weight="regular" color="textSecondary" align="center">
-        {t("paywall.terms")}
-      </Text>
+      <LegalLinks note={t("paywall.terms")} />
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { useDeferredAction } from "../../hooks/useDeferredAction";
 import { useLimitText } from "../../hooks/useLimitText";
 import { Button } from "../common/Button";
 import { Sheet } from "../common/Sheet";
@@ -14,25 +14,17 @@ export function UpgradeSheet({ limitName, isVisible, onClose }) {
   const { t } = useTranslation("pro");
   const navigation = useNavigation();
   const { title, message } = useLimitText(limitName);
-  const [shouldOpenPaywall, setShouldOpenPaywall] = useState(false);
+  const { closeThenRun, onClosed } = useDeferredAction(onClose);
 
   function handleUpgrade() {
-    setShouldOpenPaywall(true);
-    onClose();
-  }
-
-  function handleClosed() {
-    if (shouldOpenPaywall) {
-      setShouldOpenPaywall(false);
-      navigation.navigate("Paywall");
-    }
+    closeThenRun(() => navigation.navigate("Paywall"));
   }
 
   return (
     <Sheet
       isVisible={isVisible}
       onClose={onClose}
-      onClosed={handleClosed}
+      onClosed={onClosed}
       icon={BENEFIT_ICONS[limitName]}
       color="pro"
       title={title}

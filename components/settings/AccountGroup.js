@@ -1,36 +1,26 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useDispatch, useSelector } from "react-redux";
+import { useSelector } from "react-redux";
+import { useDeferredAction } from "../../hooks/useDeferredAction";
 import { useDisclosure } from "../../hooks/useDisclosure";
+import { useServices } from "../../hooks/useServices";
+import { useSignOut } from "../../hooks/useSignOut";
+import { getAccountEmail } from "../../services/auth";
 import { selectPendingMutations } from "../../store/outboxSlice";
-import { signOutUser } from "../../store/session";
 import { ConfirmSheet } from "../common/ConfirmSheet";
 import { RowGroup } from "../common/RowGroup";
 import { SettingsRow } from "../common/SettingsRow";
-import { showErrorToast } from "../common/toast";
 
 export function AccountGroup() {
   const { t } = useTranslation("settings");
-  const dispatch = useDispatch();
+  const { firebase } = useServices();
+  const signOut = useSignOut();
   const navigation = useNavigation();
   const signOutSheet = useDisclosure();
-  const [shouldSignOut, setShouldSignOut] = useState(false);
+  // Signing out unmounts this screen, which must not happen while iOS is presenting the sheet.
+  const { closeThenRun, onClosed } = useDeferredAction(signOutSheet.close);
   const unsyncedCount = useSelector((state) => selectPendingMutations(state).length);
   const hasUnsyncedChanges = unsyncedCount > 0;
-
-  function handleConfirm() {
-    setShouldSignOut(true);
-    signOutSheet.close();
-  }
-
-  // Signing out unmounts this screen, which must not happen while iOS is presenting the sheet.
-  function handleClosed() {
-    if (shouldSignOut) {
-      setShouldSignOut(false);
-      dispatch(signOutUser()).catch(showErrorToast);
-    }
-  }
 
   return (
     <>
@@ -39,6 +29,7 @@ export function AccountGroup() {
           icon="log-out"
           color="textSecondary"
           label={t("signOut.label")}
+          description={getAccountEmail(firebase)}
           trailing={null}
           onPress={signOutSheet.open}
         />
@@ -52,8 +43,8 @@ export function AccountGroup() {
       <ConfirmSheet
         isVisible={signOutSheet.isVisible}
         onClose={signOutSheet.close}
-        onClosed={handleClosed}
-        onConfirm={handleConfirm}
+        onClosed={onClosed}
+        onConfirm={() => closeThenRun(signOut)}
         icon={hasUnsyncedChanges ? "cloud-offline" : "log-out"}
         isDestructive={hasUnsyncedChanges}
         title={t("signOut.title")}

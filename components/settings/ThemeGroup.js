@@ -55,7 +55,11 @@ export function ThemeGroup() {
   const selectedThemeName = useSelector(selectThemeName);
   return (
     <RowGroup title={t("theme.title")}>
-      <View accessibilityRole="radiogroup" style={styles.options}>
+      <View
+        accessibilityRole="radiogroup"
+        accessibilityLabel={t("theme.title")}
+        style={styles.options}
+      >
         {Object.keys(PREVIEWED_THEME_NAMES).map((themeName) => (
           <ThemeOption
             key={themeName}

@@ -8,5 +8,10 @@ export function createFakeServices() {
     signInProviders: createFakeSignInProviders(),
     billing: createFakeBillingService(),
     push: createFakePushService(),
+    legalUrls: {
+      terms: "https://example.com/terms",
+      privacy: "https://example.com/privacy",
+      support: "https://example.com/support",
+    },
   };
 }

@@ -1,22 +1,22 @@
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
-import { useDispatch, useSelector } from "react-redux";
+import { useSelector } from "react-redux";
 import { Wordmark } from "../../components/auth/Wordmark";
 import { Button } from "../../components/common/Button";
 import { ErrorState } from "../../components/common/ErrorState";
 import { Screen } from "../../components/common/Screen";
 import { Text } from "../../components/common/Text";
 import { useIsOnline } from "../../hooks/useIsOnline";
+import { useSignOut } from "../../hooks/useSignOut";
 import { selectAccountLoadError } from "../../store/accountSlice";
 import { OFFLINE_ERROR } from "../../store/api";
-import { signOutUser } from "../../store/session";
 import { spacing, useTheme } from "../../theme";
 
 /** Shown between the first sign-in on a device and the arrival of the account's documents. */
 export function SessionLoadingScreen() {
   const { t } = useTranslation("auth");
   const { colors } = useTheme();
-  const dispatch = useDispatch();
+  const signOut = useSignOut();
   const loadError = useSelector(selectAccountLoadError);
   const error = useIsOnline() ? loadError : OFFLINE_ERROR;
 
@@ -31,11 +31,7 @@ export function SessionLoadingScreen() {
           <Text color="textSecondary">{t("session.loading")}</Text>
         </View>
       )}
-      <Button
-        label={t("session.signOut")}
-        variant="ghost"
-        onPress={() => dispatch(signOutUser())}
-      />
+      <Button label={t("session.signOut")} variant="ghost" onPress={signOut} />
     </Screen>
   );
 }

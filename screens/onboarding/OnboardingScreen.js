@@ -5,12 +5,15 @@ import { Button } from "../../components/common/Button";
 import { Notice } from "../../components/common/Notice";
 import { Screen } from "../../components/common/Screen";
 import { Text } from "../../components/common/Text";
+import { TextLink } from "../../components/common/TextLink";
 import { StepContent } from "../../components/onboarding/StepContent";
 import { StepHeader } from "../../components/onboarding/StepHeader";
+import { useDisclosure } from "../../hooks/useDisclosure";
 import { ONBOARDING_STEPS, useOnboardingForm } from "../../hooks/useOnboardingForm";
 import { useGetOnboardingDraftQuery } from "../../store/onboardingApi";
 import { spacing } from "../../theme";
 import { SessionLoadingScreen } from "../auth/SessionLoadingScreen";
+import { DeleteNewAccountScreen } from "./DeleteNewAccountScreen";
 
 function StepFooter({ form, answers, stepName, requestError, isSubmitting, submitStep }) {
   const { t } = useTranslation("onboarding");
@@ -41,7 +44,11 @@ function OnboardingSteps({ draft, onImportChoice }) {
   const onboarding = useOnboardingForm({ draft, onImportChoice });
   const { stepIndex, stepName, goToPreviousStep } = onboarding;
   const hasOwnList = stepName === "country";
+  const deletionPrompt = useDisclosure();
 
+  if (deletionPrompt.isVisible) {
+    return <DeleteNewAccountScreen onCancel={deletionPrompt.close} />;
+  }
   return (
     <Screen
       key={stepName}
@@ -64,6 +71,9 @@ function OnboardingSteps({ draft, onImportChoice }) {
         <Text color="textSecondary">{t(`${stepName}.subtitle`)}</Text>
       </View>
       <StepContent {...onboarding} />
+      {stepIndex === 0 && (
+        <TextLink label={t("deletion.link")} onPress={deletionPrompt.open} style={styles.link} />
+      )}
     </Screen>
   );
 }
@@ -81,5 +91,6 @@ export function OnboardingScreen({ onImportChoice }) {
 const styles = StyleSheet.create({
   content: { gap: spacing.lg },
   question: { gap: spacing.xs, paddingVertical: spacing.xs },
+  link: { alignSelf: "center" },
   gutter: { paddingHorizontal: spacing.gutter },
 });

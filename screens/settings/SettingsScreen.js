@@ -8,6 +8,7 @@ import { SettingsRow } from "../../components/common/SettingsRow";
 import { Text } from "../../components/common/Text";
 import { ProStatusCard } from "../../components/pro/ProStatusCard";
 import { AccountGroup } from "../../components/settings/AccountGroup";
+import { HelpGroup } from "../../components/settings/HelpGroup";
 import { NotificationsGroup } from "../../components/settings/NotificationsGroup";
 import { PrivacyGroup } from "../../components/settings/PrivacyGroup";
 import { ThemeGroup } from "../../components/settings/ThemeGroup";
@@ -22,13 +23,9 @@ export function SettingsScreen({ navigation }) {
   return (
     <Screen
       isScrollable
-      header={
-        <>
-          <Header hasBackButton title={t("title")} subtitle={`@${profile.username}`} />
-          <OfflineBar message={t("offline")} />
-        </>
-      }
+      header={<Header hasBackButton title={t("title")} subtitle={`@${profile.username}`} />}
     >
+      <OfflineBar message={t("offline")} />
       <ProStatusCard onPress={() => navigation.navigate("Paywall")} />
       <ViewingGroup />
       <ThemeGroup />
@@ -48,6 +45,7 @@ export function SettingsScreen({ navigation }) {
           onPress={() => navigation.navigate("Export")}
         />
       </RowGroup>
+      <HelpGroup />
       <ProviderCredits />
       <AccountGroup />
       <Text variant="small" color="textSecondary" align="center">

@@ -9,6 +9,7 @@ import {
   readAdminDocument,
   waitUntil,
 } from "../../support";
+import { pressButton } from "../../support/pressButton";
 import { renderApp } from "../../support/renderApp";
 import { createSocialFixtures } from "../../support/social";
 
@@ -16,10 +17,6 @@ const AD = { name: "Ad: Backrow Pro" };
 
 async function renderPaywall(billing = createFakeBillingService()) {
   return renderApp({ user: await createTestUser(), path: "pro", billing });
-}
-
-async function pressButton(app, name) {
-  fireEvent.press(await app.findByRole("button", { name }));
 }
 
 async function completePurchase(app) {
@@ -89,16 +86,32 @@ test("restore of another account's purchase says so", async () => {
   expect(await app.findByText(/belongs to another Backrow account/)).toBeOnTheScreen();
 });
 
-test("a receipt that never reached the server is redeemed at the next start", async () => {
-  const user = await createTestUser();
-  const app = await renderApp({ user, path: "pro" });
-  app.setFaults("redeemReceipt", ["dropRequest"]);
-  await pressButton(app, /^Get Pro/);
-  await app.findByText(/Your purchase went through/);
+describe("a receipt that never reached the server", () => {
+  let user;
+  let app;
 
-  await app.restart();
+  beforeEach(async () => {
+    user = await createTestUser();
+    app = await renderApp({ user, path: "pro" });
+    app.setFaults("redeemReceipt", ["dropRequest"]);
+    await pressButton(app, /^Get Pro/);
+    await app.findByText(/Your purchase went through/);
+  });
 
-  await waitUntil(async () => (await readAdminDocument(`users/${user.uid}`)).isPro);
+  test("is redeemed at the next start", async () => {
+    await app.restart();
+
+    await waitUntil(async () => (await readAdminDocument(`users/${user.uid}`)).isPro);
+  });
+
+  test("cannot be paid for again after a failed restore", async () => {
+    app.setFaults("redeemReceipt", ["dropRequest"]);
+
+    await pressButton(app, "Restore purchase");
+
+    await app.findByText("Needs connection");
+    expect(app.getByRole("button", { name: /^Get Pro/ })).toBeDisabled();
+  });
 });
 
 test("upgrading lifts a reached limit at once", async () => {

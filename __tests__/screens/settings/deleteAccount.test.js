@@ -1,14 +1,11 @@
 import { fireEvent } from "@testing-library/react-native";
 import { createFakeSignInProviders } from "../../../dev/fakes/signInProviders";
 import { adminAuth, createTestUser, readAdminDocument } from "../../support";
+import { pressButton } from "../../support/pressButton";
 import { renderApp } from "../../support/renderApp";
 
 const PATH = "settings/delete-account";
 const DELETED_MESSAGE = "Your account has been deleted";
-
-async function pressButton(app, name) {
-  fireEvent.press(await app.findByRole("button", { name }));
-}
 
 async function submitPassword(app, password, buttonName = "Delete my account") {
   const button = await app.findByRole("button", { name: buttonName });
@@ -43,6 +40,17 @@ test("the right password deletes the account", async () => {
 
   await app.findByText(DELETED_MESSAGE);
   expect(await readAdminDocument(`profiles/${user.uid}`)).toBeNull();
+  expect(await hasAuthUser(user)).toBe(false);
+});
+
+test("an account without a profile is deleted from onboarding", async () => {
+  const user = await createTestUser({ isOnboarded: false });
+  const app = await renderApp({ user });
+  await pressButton(app, "Delete this account");
+
+  await submitPassword(app, user.password);
+
+  await app.findByText(DELETED_MESSAGE);
   expect(await hasAuthUser(user)).toBe(false);
 });
 

@@ -1,4 +1,5 @@
 import { fireEvent, waitFor } from "@testing-library/react-native";
+import { Linking } from "react-native";
 import { createTestUser, readAdminDocument } from "../../support";
 import { renderApp } from "../../support/renderApp";
 
@@ -70,6 +71,16 @@ test("keeps the theme across a restart", async () => {
   await app.restart({ path: "settings" });
 
   expect(await app.findByRole("radio", { name: "Light" })).toBeChecked();
+});
+
+test("opens the privacy policy", async () => {
+  await pressControl("link", "Privacy Policy");
+
+  expect(Linking.openURL).toHaveBeenCalledWith(app.services.legalUrls.privacy);
+});
+
+test("names the signed-in email address", () => {
+  expect(app.getByText(user.email)).toBeOnTheScreen();
 });
 
 test("signs out after a confirmation", async () => {

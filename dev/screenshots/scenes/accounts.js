@@ -1,3 +1,5 @@
+import { scrollToText } from "../scrollToText.js";
+
 function fillField(page, label, text) {
   return page.getByLabel(label, { exact: true }).last().fill(text);
 }
@@ -8,6 +10,8 @@ export const scenes = {
     async run({ page, users, capture, press, waitForText, setOnline }) {
       await waitForText("Welcome back");
       await capture("sign-in");
+      await scrollToText(page, "Privacy Policy");
+      await capture("sign-in-end");
       await fillField(page, "Email", users.maya.email);
       await fillField(page, "Password", "not the password");
       await press("Sign in");
@@ -48,6 +52,9 @@ export const scenes = {
       await press("Pink", "radio");
       await waitForText("That username is available");
       await capture("onboarding-identity");
+      await press("Delete this account");
+      await capture("onboarding-deletion");
+      await press("Keep setting up");
       await press("Continue");
       await capture("onboarding-country");
       await press("Continue");

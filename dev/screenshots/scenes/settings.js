@@ -1,6 +1,4 @@
-function scrollToText(page, text) {
-  return page.getByText(text, { exact: true }).evaluate((element) => element.scrollIntoView());
-}
+import { scrollToText } from "../scrollToText.js";
 
 export const scenes = {
   settings: {
@@ -8,6 +6,9 @@ export const scenes = {
     async run({ page, capture, press, waitForText }) {
       await waitForText("Only you");
       await capture("settings");
+      await press("Country");
+      await capture("settings-country");
+      await press("Close");
       await press("Streaming services");
       await capture("settings-services");
       await press("Close");
@@ -16,11 +17,12 @@ export const scenes = {
       await press("Close");
       await scrollToText(page, "Show on my profile");
       await capture("settings-visibility");
-      await press("Watched", "switch");
-      await capture("settings-make-private");
-      await press("Cancel");
+      await scrollToText(page, "Allow Ask AI");
+      await capture("settings-privacy");
       await scrollToText(page, "Delete account");
       await capture("settings-account");
+      await press("Watched", "switch");
+      await capture("settings-make-private");
     },
   },
   "sign-out-unsynced": {
