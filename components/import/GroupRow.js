@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { ACTION_STYLES, spacing } from "../../theme";
 import { IMPORT_SECTION_STYLES } from "../../theme/import";
-import { formatCalendarDate } from "../../utils/format";
+import { formatCalendarDate, formatTitleMeta } from "../../utils/format";
 import { Card } from "../common/Card";
 import { Icon } from "../common/Icon";
 import { IconTile } from "../common/IconTile";
@@ -26,8 +26,10 @@ function MatchRow({ group, onPress }) {
   const { title, warning, isCorrected, destination, rowCount, date, isDateExact, stars } = group;
   const isHistory = destination === "history";
   const showsSourceName = isCorrected || group.status === "uncertain" || group.name !== title.name;
+  const sourceName = t("group.sourceName", { name: formatSourceName(t, group) });
   return (
     <TitleRow
+      accessibilityHint={`${formatTitleMeta(title)}. ${sourceName}`}
       title={title}
       subtitle={warning ? formatLocation(t, group) : undefined}
       onPress={onPress}
@@ -35,7 +37,7 @@ function MatchRow({ group, onPress }) {
       {warning && <WarningText warning={warning} />}
       {!warning && showsSourceName && (
         <Text variant="small" color="textSecondary" numberOfLines={2}>
-          {t("group.sourceName", { name: formatSourceName(t, group) })}
+          {sourceName}
         </Text>
       )}
       <View style={styles.facts}>

@@ -7,6 +7,7 @@ import { spacing } from "../../theme";
 import { Button } from "../common/Button";
 import { Header } from "../common/Header";
 import { Notice } from "../common/Notice";
+import { OfflineBar } from "../common/OfflineBar";
 import { Screen } from "../common/Screen";
 import { showErrorToast } from "../common/toast";
 import { GroupList } from "./GroupList";
@@ -55,7 +56,12 @@ export function ImportSummary({ job }) {
   return (
     <Screen
       hasGutter={false}
-      header={<Header hasBackButton title={t("summary.title")} subtitle={job.fileName} />}
+      header={
+        <>
+          <Header hasBackButton title={t("summary.title")} subtitle={job.fileName} />
+          <OfflineBar />
+        </>
+      }
       footer={
         <View style={styles.actions}>
           <Button

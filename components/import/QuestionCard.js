@@ -38,7 +38,11 @@ export function QuestionCard({ question, isDisabled, onAnswer }) {
 
   if (question.isOpen) {
     return (
-      <Card accessibilityRole="radiogroup" style={[styles.question, styles.open]}>
+      <Card
+        accessibilityRole="radiogroup"
+        accessibilityLabel={title}
+        style={[styles.question, styles.open]}
+      >
         <SectionHeader icon="help" color="warning" title={title} />
         {question.options.map((option) => (
           <OptionRow
@@ -51,7 +55,7 @@ export function QuestionCard({ question, isDisabled, onAnswer }) {
     );
   }
   return (
-    <View accessibilityRole="radiogroup" style={styles.question}>
+    <View accessibilityRole="radiogroup" accessibilityLabel={title} style={styles.question}>
       <Text variant="overline" color="textSecondary">
         {title}
       </Text>

@@ -18,12 +18,14 @@ function getLibraryAction({ isFavorite, isWatched, isSaved }) {
 export function SearchResultRow({ title, isSelected, onPress }) {
   const { t } = useTranslation("search");
   const action = getLibraryAction(useTitleStatus(title.id));
+  const statusLabel = action ? t(`status.${action}`) : undefined;
 
   return (
     <TitleRow
       title={title}
       onPress={onPress}
       aria-selected={isSelected}
+      aria-valuetext={statusLabel}
       trailing={
         isSelected !== undefined && (
           // It repeats the row's own action, so screen readers skip it.
@@ -39,7 +41,7 @@ export function SearchResultRow({ title, isSelected, onPress }) {
           <Pill
             icon={ACTION_STYLES[action].icon}
             color={ACTION_STYLES[action].color}
-            label={t(`status.${action}`)}
+            label={statusLabel}
             style={styles.shrunk}
           />
         ) : (

@@ -3,21 +3,21 @@ import { ProviderError } from "./providers/ProviderError.js";
 
 const CONCURRENCY = 4;
 
-/** Sends requests to one provider, in order, until the deadline or the first failure. */
-async function sendUntilFailure({ catalogProviders, getNow }, requests, deadline) {
+/** Sends requests to one provider, in order, until the deadline or an outage. */
+async function sendUntilOutage({ catalogProviders, getNow }, requests, deadline) {
   const responses = new Map();
   let sentCount = 0;
-  let hasFailed = false;
+  let hasOutage = false;
 
   async function runWorker() {
-    while (sentCount < requests.length && !hasFailed && getNow() < deadline) {
+    while (sentCount < requests.length && !hasOutage && getNow() < deadline) {
       const request = requests[sentCount];
       sentCount += 1;
       try {
         responses.set(request.key, await request.send(catalogProviders));
       } catch (error) {
         if (!(error instanceof ProviderError)) throw error;
-        hasFailed = true;
+        hasOutage ||= error.isOutage;
       }
     }
   }
@@ -28,7 +28,7 @@ async function sendUntilFailure({ catalogProviders, getNow }, requests, deadline
 
 async function sendWithinBudget(context, requests, { consumer, deadline }) {
   const grantedCount = await reserveOmdbRequests(context, consumer, requests.length);
-  const outcome = await sendUntilFailure(context, requests.slice(0, grantedCount), deadline);
+  const outcome = await sendUntilOutage(context, requests.slice(0, grantedCount), deadline);
   await releaseOmdbRequests(context, consumer, grantedCount - outcome.sentCount);
   return outcome;
 }
@@ -42,7 +42,7 @@ export async function sendProviderRequests(context, requests, { consumer, deadli
   const tvmazeRequests = requests.filter((request) => request.provider === "tvmaze");
   const [omdb, tvmaze] = await Promise.all([
     sendWithinBudget(context, omdbRequests, { consumer, deadline }),
-    sendUntilFailure(context, tvmazeRequests, deadline),
+    sendUntilOutage(context, tvmazeRequests, deadline),
   ]);
   return new Map([...omdb.responses, ...tvmaze.responses]);
 }

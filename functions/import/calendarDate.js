@@ -7,3 +7,9 @@ export function getCalendarDate(instant, timeZone) {
     .toISOString()
     .slice(0, 10);
 }
+
+/** Returns noon of a YYYY-MM-DD date in timeZone, in epoch milliseconds. */
+export function getNoonInstant(date, timeZone) {
+  const utcNoon = new Date(`${date}T12:00Z`);
+  return addMinutes(utcNoon, -tzOffset(timeZone, utcNoon)).getTime();
+}

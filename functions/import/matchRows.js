@@ -1,5 +1,6 @@
 import { getTitleSummary } from "@backrow/domain/titles";
 import { memoize, uniqBy } from "es-toolkit";
+import { addGroupNames } from "./groupNames.js";
 
 const NO_MATCH = { title: null, alternatives: [] };
 
@@ -30,7 +31,7 @@ export async function matchWaitingRows(rows, resolveTitles) {
   );
   const getSummary = memoize(getTitleSummary);
 
-  return rows.map((row) => {
+  const resolvedRows = rows.map((row) => {
     if (row.status !== "waiting") {
       return row;
     }
@@ -43,9 +44,10 @@ export async function matchWaitingRows(rows, resolveTitles) {
       isEpisode: row.isEpisode || isEpisode,
     };
   });
+  return addGroupNames(resolvedRows);
 }
 
-/** Adds `status`, `title` and `alternatives` to each parsed row. */
+/** Adds `status`, `title`, `alternatives` and `groupName` to each parsed row. */
 export function matchRows(parsedRows, resolveTitles) {
   const rows = parsedRows.map((row) => ({ ...row, ...NO_MATCH, status: getInitialStatus(row) }));
   return matchWaitingRows(rows, resolveTitles);

@@ -3,22 +3,12 @@ import { IMPORT_SECTIONS, getCorrectedMatch } from "@backrow/domain/imports";
 import { groupBy, keyBy, pick } from "es-toolkit";
 import { planReviews } from "./planImport.js";
 
-/** Returns the show's name for an episode row, and otherwise the row's own name. */
-function getGroupName({ name, year, type, title, isEpisode }) {
-  if (isEpisode && title) {
-    return title.name;
-  }
-  const segments = name.split(/ ?: /);
-  if (type === "episode" && segments.length > 1) {
-    return segments.slice(0, -1).join(": ");
-  }
-  const hasSeasonAndEpisode = type === null && year === null && !title && segments.length > 2;
-  return hasSeasonAndEpisode ? segments.slice(0, -2).join(": ") : name;
-}
-
-/** The rows that name one title form a group, which the user corrects as a whole. */
-export function getGroupId(row) {
-  const key = [getGroupName(row), row.year, row.imdbId, row.title?.id, row.skipReason];
+/**
+ * The rows that name one title form a group, which the user corrects as a whole. Except for
+ * episodes, the id does not depend on the match, so a correction outlives a rebuilt preview.
+ */
+function getGroupId({ groupName, year, imdbId, type, skipReason, isEpisode, title }) {
+  const key = [groupName, year, imdbId, type, skipReason, isEpisode && title?.id];
   return hash("sha1", JSON.stringify(key), "base64url");
 }
 
@@ -28,7 +18,7 @@ function buildGroup(rows, id) {
     ...pick(row, ["status", "title", "alternatives", "skipReason", "destination"]),
     ...pick(row, ["fileName", "rowNumber", "year", "date", "isDateExact"]),
     id,
-    name: getGroupName(row),
+    name: row.groupName,
     stars: rows.findLast(({ stars, isEpisode }) => stars && !isEpisode)?.stars ?? null,
     warning: row.warning ?? null,
     rowCount: rows.length,

@@ -1,7 +1,12 @@
 import { millisecondsInDay } from "date-fns/constants";
 import { range } from "es-toolkit";
 import { LOOKUP_TTL_MS } from "../../../functions/catalog/lookupCache.js";
-import { getUserConsumer, reserveOmdbRequests } from "../../../functions/catalog/omdbBudget.js";
+import {
+  getImportConsumer,
+  getUserConsumer,
+  reserveOmdbRequests,
+} from "../../../functions/catalog/omdbBudget.js";
+import { ProviderError } from "../../../functions/catalog/providers/ProviderError.js";
 import { createCatalogContext, simulateOutage } from "../../support/catalog.js";
 import { createMovie, createShow } from "../../support/titles.js";
 
@@ -52,6 +57,28 @@ test("prefers a provider's title of the right year to a cached one of another", 
   const context = await createCatalogContext({ cachedTitles, providerTitles: [heat] });
 
   expect((await resolveTitle(context, HEAT_QUERY)).title.id).toBe(heat.id);
+});
+
+test("prefers a provider's spin-off to its cached parent show", async () => {
+  const spinOff = createShow("Dark: Origins", 2020);
+  const context = await createCatalogContext({ cachedTitles: [dark], providerTitles: [spinOff] });
+
+  const result = await resolveTitle(context, { name: "Dark: Origins: Season 1: Part 1: Pilot" });
+
+  expect(result.title.id).toBe(spinOff.id);
+});
+
+test("continues past titles on which a provider always fails", async () => {
+  const context = await createCatalogContext();
+  jest.spyOn(context.catalogProviders.omdb, "findMovie").mockImplementation(async (name) => {
+    if (name !== heat.name) throw new ProviderError("Error getting data.", { isOutage: false });
+    return heat;
+  });
+  const queries = [...range(10).map((number) => ({ name: `Film ${number}` })), HEAT_QUERY];
+
+  const results = await context.catalog.resolveTitles(queries, { userId: "ana" });
+
+  expect(results.at(-1).status).toBe("matched");
 });
 
 test("sends one request for all episodes of a show", async () => {
@@ -143,6 +170,13 @@ describe("the OMDb budget", () => {
     context.advanceClock(millisecondsInDay);
 
     expect((await resolveTitle(context, ALIEN_QUERY, { userId: "ana" })).status).toBe("matched");
+  });
+
+  test("keeps a fifth of a user's share from an import", async () => {
+    const context = await createCatalogContext({ dailyRequestLimit: 1000 });
+    await reserveOmdbRequests(context, getImportConsumer("ana"), 1000);
+
+    expect(await reserveOmdbRequests(context, getUserConsumer("ana"), 1000)).toBe(20);
   });
 
   test("grants nothing once the total is spent", async () => {

@@ -1,10 +1,9 @@
 import { parse } from "csv-parse/sync";
 import { pick } from "es-toolkit";
 import { exportData } from "../../../functions/import/export/exportData";
-import { callHandler } from "../../support";
+import { adminFirestore, callHandler } from "../../support";
 import { importFile, readEntries, readReviews } from "../../support/imports";
 import {
-  ALIEN_ID,
   HEAT_ID,
   JAWS_ID,
   applyMutations,
@@ -113,4 +112,22 @@ test("the JSON file holds the profile, the library and each list's items", async
       }),
     ]),
   });
+});
+
+test("the JSON file holds purchases", async () => {
+  await adminFirestore.collection("purchases").add({ userId: user.uid, productId: "yearly" });
+
+  const { text } = await exportFile("account");
+
+  expect(JSON.parse(text).purchases).toMatchObject([{ productId: "yearly" }]);
+});
+
+test("the JSON file lists a push device without its token", async () => {
+  const { id } = await adminFirestore
+    .collection("pushTokens")
+    .add({ userId: user.uid, token: "a" });
+
+  const { text } = await exportFile("account");
+
+  expect(JSON.parse(text).pushDevices).toEqual([{ id, userId: user.uid }]);
 });

@@ -86,6 +86,16 @@ describe("OMDb client", () => {
     await expect(omdb.getMovie("tt1")).rejects.toThrow(ProviderError);
   });
 
+  test.each([
+    [{ json: { Response: "False", Error: "Error getting data." } }, false],
+    [{ text: '{"Plot":"\\x"}' }, false],
+    [{ status: 503 }, true],
+  ])("reports %j with isOutage %s", async (response, isOutage) => {
+    const { omdb } = await startServer(response);
+
+    await expect(omdb.getMovie("tt1")).rejects.toMatchObject({ isOutage });
+  });
+
   test("reports an exhausted quota without a retry", async () => {
     const json = { Response: "False", Error: "Request limit reached!" };
     const { omdb, requests } = await startServer({ status: 401, json });

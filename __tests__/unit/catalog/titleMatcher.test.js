@@ -63,6 +63,7 @@ test.each([
   ["Pride and\u00a0Prejudice", "Pride & Prejudice"],
   ["Godfather 2, The", "The Godfather Part II"],
   ["Dune", "Dune: Part One"],
+  ["Fifty First Dates", "50 First Dates"],
   ["Return of the Jedi", "Star Wars: Episode VI - Return of the Jedi"],
   ["Star Wars: The Last Jedi", "Star Wars: Episode VIII - The Last Jedi"],
   ["БРАТ", "Брат"],
@@ -82,7 +83,30 @@ test.each([
   expect(result.status).toBe("unmatched");
 });
 
+test.each(["Godfather", "Godfather, The"])("guesses %s without a year", (name) => {
+  const title = createMovie("The Godfather", 1972);
+
+  expect(matchTitle([title], { name })).toMatchObject({ status: "uncertain", title });
+});
+
 describe("episodes", () => {
+  test.each([
+    { name: "Dark Season 2" },
+    { name: "Dark (Season 2)", year: 2019 },
+    { name: "Dark S02E03" },
+    { name: "Dark: Staffel 2", type: "show" },
+  ])("matches the season %j to its show", (query) => {
+    const title = createShow("Dark", 2017);
+
+    expect(matchTitle([title], query)).toMatchObject({ status: "matched", title });
+  });
+
+  test("is uncertain of a show whose name stops short of the season label", () => {
+    const query = { name: "Narcos: Mexico: Season 1: Camelot" };
+
+    expect(matchTitle([createShow("Narcos")], query).status).toBe("uncertain");
+  });
+
   test("tries the whole name before its prefixes", () => {
     const movie = createMovie("Alien: Covenant");
 
@@ -109,6 +133,12 @@ describe("episodes", () => {
     const show = createShow("The Office");
 
     expect(matchTitle([show], { name: "The Office (U.S.): Season 1: Pilot" }).title).toBe(show);
+  });
+
+  test("guesses no movie for a numbered episode", () => {
+    const query = { name: "The One: Episode 3" };
+
+    expect(matchTitle([createMovie("13")], query).status).toBe("unmatched");
   });
 
   test("matches no prefix to a movie", () => {

@@ -98,6 +98,10 @@ test.each([
   ["a planned Simkl row", [SIMKL_HEADER, "1,Heat,movie,1995,plan to watch,,,"]],
   ["a TV Time towatch row", [TVTIME_HEADER, ",2021-11-24 00:11:41,towatch,,Heat"]],
   ["a row with the status To watch", ["Title,Status", "Heat,To watch"]],
+  ["a row with the status Not started", ["Title,Status", "Heat,Not started"]],
+  ["a row with a cross in a Seen column", ["Title,Seen", "Heat,❌", "Alien,✅"]],
+  ["a row with a dash in a Seen column", ["Title,Seen", "Heat,-", "Alien,x"]],
+  ["a row with No among viewing dates", ["Title,Watched", "Heat,No", "Alien,2024-01-31"]],
   ["a row without a mark in a Seen column", ["Title,Seen", "Heat,", "Alien,x"]],
 ])("sends %s to the watchlist", async (_, lines) => {
   expect(await parseFirstRow(lines)).toMatchObject({ destination: "watchlist", skipReason: null });

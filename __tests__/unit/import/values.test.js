@@ -1,3 +1,4 @@
+import { getNoonInstant } from "../../../functions/import/calendarDate";
 import { escapeFormula, unescapeFormula } from "../../../functions/import/formulas";
 import { parseDate } from "../../../functions/import/parser/dates";
 import { parseStars } from "../../../functions/import/parser/ratings";
@@ -30,6 +31,10 @@ describe("dates", () => {
   test.each(["2023-02-29", "March 2019", "2019", "1970-01-01T00:00:00Z"])("rejects %s", (value) => {
     expect(parseDate(value, options)).toBeNull();
   });
+});
+
+test("finds noon of a date in the user's zone", () => {
+  expect(getNoonInstant("2024-01-31", "Pacific/Auckland")).toBe(Date.parse("2024-01-30T23:00Z"));
 });
 
 describe("ratings", () => {

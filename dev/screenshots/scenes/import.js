@@ -1,3 +1,6 @@
+import { randomUUID } from "node:crypto";
+import { startImport } from "../../../functions/import/jobs/startImport.js";
+
 const DIARY = [
   "Title,Year,Date,Rating,Seen with",
   "Heat,1995,2024-01-14,4.5,Theo",
@@ -32,6 +35,23 @@ async function updateJob({ context, user }, fields) {
   const jobs = context.firestore.collection("importJobs");
   const { docs } = await jobs.where("userId", "==", user.uid).get();
   await docs[0].ref.update(fields);
+}
+
+/** Uploads a file with no time for lookups, which leaves its unknown title waiting. */
+async function uploadDuringOutage({ context, user }) {
+  const jobId = randomUUID();
+  const resolveTitles = (queries, options) =>
+    context.catalog.resolveTitles(queries, { ...options, timeoutMs: 0 });
+  const lines = [...DIARY.slice(0, 4), "Our Wedding Video II,2022,2024-12-25,5,"];
+  await startImport(
+    { ...context, catalog: { resolveTitles } },
+    {
+      userId: user.uid,
+      user: { timeZone: "UTC" },
+      input: { jobId, fileName: "Film diary.csv", base64: btoa(lines.join("\n")) },
+    },
+  );
+  return { jobId };
 }
 
 export const scenes = {
@@ -96,11 +116,37 @@ export const scenes = {
     },
   },
 
+  "import-waiting": {
+    user: {},
+    setup: uploadDuringOutage,
+    path: ({ jobId }) => `/import/${jobId}`,
+    async run({ capture, press, waitForText }) {
+      await press(/^Waiting/);
+      await waitForText("Our Wedding Video");
+      await capture("import-waiting");
+      await press("Continue");
+      await press("Import");
+      await waitForText("Check now");
+      await capture("import-waiting-summary");
+    },
+  },
+
+  "import-gone": {
+    path: "/import/expired-job",
+    async run({ capture, waitForText }) {
+      await waitForText("This import is gone");
+      await capture("import-gone");
+    },
+  },
+
   export: {
     path: "/export",
-    async run({ capture, waitForText }) {
+    async run({ capture, waitForText, setOnline }) {
       await waitForText("Take it anywhere");
       await capture("export");
+      await setOnline(false);
+      await waitForText("Connect to export your data");
+      await capture("export-offline");
     },
   },
 };

@@ -4,7 +4,8 @@ import {
   createShowIdLookup,
   createShowNameLookup,
 } from "../lookups.js";
-import { getColonPrefixes, getExactKey } from "./nameKeys.js";
+import { getColonPrefixes, guessShowName } from "./episodeNames.js";
+import { getExactKey } from "./nameKeys.js";
 import { parseTitleQuery } from "./titleQuery.js";
 
 function planIdLookups({ imdbId, type }) {
@@ -18,7 +19,7 @@ function planNameLookups({ names, year, type, canBeEpisode }) {
   const name = names.at(-1) ?? "";
   const prefixes = canBeEpisode ? getColonPrefixes(name) : [];
   // "Show: Season 1: Episode" and "Show: Episode" give one lookup for all of a show's episodes.
-  const showName = prefixes[1] ?? prefixes[0] ?? name;
+  const showName = canBeEpisode ? guessShowName(name) : name;
   if (getExactKey(showName) === "") return [];
 
   const showLookup = createShowNameLookup(showName);
@@ -35,10 +36,10 @@ export function planLookups(rawQuery) {
   return [...planIdLookups(query), ...planNameLookups(query)];
 }
 
-/** A match by name alone is final only when rawQuery has no id or year that could improve it. */
+/** A guess is never final. A match by name alone is, unless rawQuery has an id or a year. */
 export function isFinalResult(rawQuery, { matchedBy }) {
   if (matchedBy !== "name") {
-    return matchedBy !== null;
+    return matchedBy === "id" || matchedBy === "year";
   }
   const { year, imdbId } = parseTitleQuery(rawQuery);
   return year === null && imdbId === null;

@@ -3,31 +3,18 @@ import { normalizeName } from "@backrow/domain/titleNames";
 const IGNORED_WORDS = new Set(["the", "a", "an", "and"]);
 const NUMERAL_LABELS = new Set(["part", "chapter", "episode", "vol", "volume"]);
 
-const NUMERAL_SPELLINGS = [
-  [
-    "one",
-    "two",
-    "three",
-    "four",
-    "five",
-    "six",
-    "seven",
-    "eight",
-    "nine",
-    "ten",
-    "eleven",
-    "twelve",
-  ],
-  ["i", "ii", "iii", "iv", "v", "vi", "vii", "viii", "ix", "x"],
-];
-
-const NUMBERS_BY_WORD = new Map(
-  NUMERAL_SPELLINGS.flatMap((words) => words.map((word, index) => [word, String(index + 1)])),
-);
+// prettier-ignore
+const NUMBERS_BY_WORD = new Map(Object.entries({
+  one: 1, two: 2, three: 3, four: 4, five: 5, six: 6, seven: 7, eight: 8, nine: 9, ten: 10,
+  eleven: 11, twelve: 12, thirteen: 13, fourteen: 14, fifteen: 15, sixteen: 16, seventeen: 17,
+  eighteen: 18, nineteen: 19, twenty: 20, thirty: 30, forty: 40, fifty: 50, sixty: 60,
+  seventy: 70, eighty: 80, ninety: 90,
+  i: 1, ii: 2, iii: 3, iv: 4, v: 5, vi: 6, vii: 7, viii: 8, ix: 9, x: 10,
+}));
 
 /** Returns "2" for "two" or "ii", and any other word unchanged. */
 export function normalizeNumeral(word) {
-  return NUMBERS_BY_WORD.get(word) ?? word;
+  return String(NUMBERS_BY_WORD.get(word) ?? word);
 }
 
 function isNumeral(word) {
@@ -59,9 +46,4 @@ export function getShortNames(name) {
   const [mainTitle, ...subtitles] = name.split(/:\s|\s[-–]\s|(?:\sor)?\s\(/);
   const subtitle = subtitles.at(-1);
   return subtitle ? [mainTitle, subtitle, `${mainTitle} ${subtitle}`] : [];
-}
-
-/** Returns the prefixes of name that end before a colon, longest first. */
-export function getColonPrefixes(name) {
-  return [...name.matchAll(/[:：]/g)].map((match) => name.slice(0, match.index)).reverse();
 }

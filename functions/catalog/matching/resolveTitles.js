@@ -1,6 +1,6 @@
 import { memoize } from "es-toolkit";
 import { runLookups } from "../lookupCache.js";
-import { getUserConsumer } from "../omdbBudget.js";
+import { getImportConsumer, getUserConsumer } from "../omdbBudget.js";
 import { isFinalResult, planLookups } from "./lookupPlan.js";
 import { UNMATCHED_RESULT, createTitleMatcher } from "./titleMatcher.js";
 
@@ -31,8 +31,13 @@ async function runLookupRound(context, tasks, options) {
  * one matcher result per query. Its status is "waiting" when an outage, the budget or timeoutMs
  * left a lookup unanswered; a later call continues from the cached answers.
  */
-export async function resolveTitles(context, queries, { userId, timeoutMs = DEFAULT_TIMEOUT_MS }) {
-  const options = { consumer: getUserConsumer(userId), deadline: context.getNow() + timeoutMs };
+export async function resolveTitles(
+  context,
+  queries,
+  { userId, isImport = false, timeoutMs = DEFAULT_TIMEOUT_MS },
+) {
+  const consumer = isImport ? getImportConsumer(userId) : getUserConsumer(userId);
+  const options = { consumer, deadline: context.getNow() + timeoutMs };
   const { matchTitle } = getMatcher(await context.catalog.getIndex());
   const tasks = queries.map((query) => {
     const result = matchTitle(query);

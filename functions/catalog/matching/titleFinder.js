@@ -1,4 +1,4 @@
-import { memoize } from "es-toolkit";
+import { memoize, once } from "es-toolkit";
 import { distance } from "fastest-levenshtein";
 import { getExactKey, getLooseKey, getNumeralKey, getShortNames } from "./nameKeys.js";
 
@@ -33,10 +33,11 @@ function isMisspelling(name, catalogName) {
   );
 }
 
-/** Returns hash lookups of candidates among titles. A year's tables are built at their first use. */
+/** Returns hash lookups of candidates among titles. Tables of inexact keys are built lazily. */
 export function createTitleFinder(titles) {
   const findByExactKey = createLookupTable(titles, ({ name }) => [getExactKey(name)]);
   const findByYear = createLookupTable(titles, ({ year }) => [year]);
+  const getLooseKeyTable = once(() => createLookupTable(titles, ({ name }) => [getLooseKey(name)]));
   const getYearTables = memoize((year) => {
     const yearTitles = findByYear(year);
     return {
@@ -51,6 +52,7 @@ export function createTitleFinder(titles) {
   return {
     findByImdbId: createLookupTable(titles, ({ imdbId }) => [imdbId]),
     findByNames: (names) => names.map(getExactKey).flatMap(findByExactKey),
+    findByLooseNamesInAnyYear: (names) => names.map(getLooseKey).flatMap(getLooseKeyTable()),
     findByLooseNames: (names, year) =>
       names.map(getLooseKey).flatMap(getYearTables(year).findByLooseKey),
     findByShortNames: (names, year) =>

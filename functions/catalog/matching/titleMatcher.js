@@ -1,7 +1,8 @@
 import { splitFinalYear } from "@backrow/domain/titleNames";
-import { uniq } from "es-toolkit";
+import { compact, uniq } from "es-toolkit";
 import { sortByPopularity } from "../indexTitles.js";
-import { getColonPrefixes, getShortNames } from "./nameKeys.js";
+import { getColonPrefixes, getNameBeforeSeason } from "./episodeNames.js";
+import { getShortNames } from "./nameKeys.js";
 import { createTitleFinder } from "./titleFinder.js";
 import { parseTitleQuery } from "./titleQuery.js";
 
@@ -21,8 +22,9 @@ function createResult(candidates, { matchedBy, hasConflict = false, isEpisode = 
     return null;
   }
   const [title, ...alternatives] = sortByPopularity(uniq(candidates));
+  const isUncertain = matchedBy === "guess" || hasConflict || alternatives.length > 0;
   return {
-    status: hasConflict || alternatives.length > 0 ? "uncertain" : "matched",
+    status: isUncertain ? "uncertain" : "matched",
     title,
     alternatives: alternatives.slice(0, MAX_ALTERNATIVE_COUNT),
     isEpisode,
@@ -73,17 +75,17 @@ export function createTitleMatcher(titles) {
   }
 
   /** Guesses a miniseries listed as a movie, a misspelling, or a subtitle that the catalog omits. */
-  function guessByYear({ names, year, canBeEpisode }) {
+  function guessByYear({ names, year }) {
     if (year === null) {
       return null;
     }
-    const mainTitles = canBeEpisode ? [] : names.flatMap((name) => getShortNames(name).slice(0, 1));
+    const mainTitles = names.flatMap((name) => getShortNames(name).slice(0, 1));
     const candidates = [
       ...filterByYear(finder.findByNames(names), year),
       ...finder.findByMisspelledNames(names, year),
       ...filterByType(finder.findByLooseNames(mainTitles, year), "movie"),
     ];
-    return createResult(candidates, { matchedBy: "name", hasConflict: true });
+    return createResult(candidates, { matchedBy: "guess" });
   }
 
   function matchByName({ names, year, imdbId, type }) {
@@ -102,10 +104,31 @@ export function createTitleMatcher(titles) {
     return year === null ? shows : filterByYear(shows, year);
   }
 
-  function matchEpisode({ names, canBeEpisode }) {
-    const prefixes = canBeEpisode ? names.flatMap(getColonPrefixes) : [];
+  function matchFirstShow(prefixes, matchedBy) {
     const shows = prefixes.map(findShows).find((candidates) => candidates.length > 0);
-    return createResult(shows ?? [], { matchedBy: "name", isEpisode: true });
+    return createResult(shows ?? [], { matchedBy, isEpisode: true });
+  }
+
+  function matchEpisode({ names, canBeEpisode }) {
+    if (!canBeEpisode) {
+      return null;
+    }
+    const showNames = compact(names.map(getNameBeforeSeason));
+    // "Narcos: Mexico: Season 1" names its show in full, so the shorter "Narcos" may be another.
+    const prefixMatchedBy = showNames.length > 0 ? "guess" : "name";
+    return (
+      matchFirstShow(showNames, "name") ??
+      matchFirstShow(names.flatMap(getColonPrefixes), prefixMatchedBy)
+    );
+  }
+
+  /** Guesses a name without a year that was typed from memory: "Godfather 2", "Matrix, The". */
+  function guessByName({ names, year, type }) {
+    if (year !== null || names.some(getNameBeforeSeason)) {
+      return null;
+    }
+    const candidates = filterByType(finder.findByLooseNamesInAnyYear(names), type);
+    return createResult(candidates, { matchedBy: "guess" });
   }
 
   function matchTitle(rawQuery) {
@@ -116,6 +139,7 @@ export function createTitleMatcher(titles) {
       guessByYear(query) ??
       matchByName(query) ??
       matchEpisode(query) ??
+      guessByName(query) ??
       UNMATCHED_RESULT
     );
   }

@@ -1,7 +1,11 @@
-/** A provider gave no answer. This never means that a title does not exist. */
+/**
+ * A provider gave no answer. This never means that a title does not exist. isOutage is false when
+ * the provider is up and failed on this request, so that others can still succeed.
+ */
 export class ProviderError extends Error {
-  constructor(message, options) {
-    super(message, options);
+  constructor(message, { isOutage = true } = {}) {
+    super(message);
     this.name = "ProviderError";
+    this.isOutage = isOutage;
   }
 }

@@ -6,9 +6,9 @@ const USER_AGENT = "Backrow/1.0 (movie and TV discovery app)";
 const RETRY_COUNT = 2;
 
 /** Logs a provider failure for the operator, and returns the error to throw. */
-export function reportProviderError(message) {
+export function reportProviderError(message, options) {
   warn(message);
-  return new ProviderError(message);
+  return new ProviderError(message, options);
 }
 
 /** ky's own messages contain the URL, and so the API key. */
@@ -48,7 +48,8 @@ export function createJsonClient({
       if (error instanceof HTTPError && error.response.status === notFoundStatus) {
         return null;
       }
-      throw reportProviderError(`${providerName} ${path} failed: ${await describeFailure(error)}`);
+      const message = `${providerName} ${path} failed: ${await describeFailure(error)}`;
+      throw reportProviderError(message, { isOutage: error.name !== "SyntaxError" });
     }
   };
 }

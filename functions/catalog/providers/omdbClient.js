@@ -16,7 +16,7 @@ export function createOmdbClient({ apiKey, dailyRequestLimit, ...httpOptions }) 
     const body = await getJson("/", { apikey: apiKey, ...parameters });
     if (body.Response === "True") return body;
     if (NO_RESULT_ERRORS.includes(body.Error)) return null;
-    throw reportProviderError(`OMDb answered with the error "${body.Error}"`);
+    throw reportProviderError(`OMDb answered with the error "${body.Error}"`, { isOutage: false });
   }
 
   async function fetchMovie(parameters) {

@@ -1,4 +1,4 @@
-import { pick, zipObject } from "es-toolkit";
+import { omit, pick, zipObject } from "es-toolkit";
 import { Timestamp } from "firebase-admin/firestore";
 import { readDocument, readDocuments } from "../../common/documents.js";
 
@@ -50,6 +50,11 @@ export async function readAccountData(firestore, userId) {
     polls: readPolls(firestore, userId),
     aiRequests: readOwned("aiRequests", "userId"),
     imports: readOwned("importJobs", "userId"),
+    purchases: readOwned("purchases", "userId"),
+    // A push token is a credential, and this file is made to be shared.
+    pushDevices: readOwned("pushTokens", "userId").then((devices) =>
+      devices.map((device) => omit(device, ["token"])),
+    ),
   };
   return zipObject(Object.keys(reads), await Promise.all(Object.values(reads)));
 }

@@ -119,5 +119,7 @@ export async function saveJobRows(firestore, lease, rows, fields) {
       chunkCount: payloadsByName[name].length,
     })),
   });
-  await deleteChunks(firestore, lease, [FILE_REVISION, location.revision]);
+  if (location.revision > FILE_REVISION + 1) {
+    await deleteChunks(firestore, lease, [FILE_REVISION, location.revision]);
+  }
 }

@@ -17,7 +17,7 @@ export async function parseJobFile({ fileName, answers, timeZone, createdAt }, b
 }
 
 function createResolver({ catalog }, { userId }) {
-  return (queries) => catalog.resolveTitles(queries, { userId });
+  return (queries) => catalog.resolveTitles(queries, { userId, isImport: true });
 }
 
 async function buildPreview(context, lease, parsedFile) {

@@ -8,13 +8,12 @@ import {
 } from "@backrow/domain/paths";
 import { buildReview } from "@backrow/domain/reviews";
 import { buildWatchEntry } from "@backrow/domain/watchEntries";
-import { tz } from "@date-fns/tz";
-import { parseISO } from "date-fns/parseISO";
-import { chunk, compact, mapValues, memoize, uniq } from "es-toolkit";
+import { chunk, compact, mapValues, uniq } from "es-toolkit";
 import { FieldValue } from "firebase-admin/firestore";
 import { MAX_BATCH_SIZE, readDocuments, readDocumentsOfTitles } from "../../common/documents.js";
 import { refreshListSummary } from "../../library/listSummary.js";
 import { deleteWithTombstone } from "../../library/tombstones.js";
+import { getNoonInstant } from "../calendarDate.js";
 import { planImport } from "../planImport.js";
 
 // Every batch also updates the job, and a delete also writes a tombstone.
@@ -54,9 +53,8 @@ async function readLibrary(firestore, userId, titleIds) {
 /** Returns `{ kind, path, fields }` for each document of plan. */
 function buildDocuments(plan, { userId, createdAt, timeZone, includesRatings, added }) {
   const listId = getListId(userId, "want");
-  const getReviewTime = memoize((date) =>
-    date ? Math.min(parseISO(date, { in: tz(timeZone) }).getTime(), createdAt) : createdAt,
-  );
+  const getReviewTime = (date) =>
+    date ? Math.min(getNoonInstant(date, timeZone), createdAt) : createdAt;
   const entries = plan.entries.map((entry) => ({
     kind: "entries",
     path: getWatchEntryPath(userId, entry.title.id, entry.watchedAt),

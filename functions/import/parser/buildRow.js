@@ -8,7 +8,7 @@ import { parseStars } from "./ratings.js";
 const MAX_NAME_LENGTH = 300;
 const MAX_WARNING_VALUE_LENGTH = 40;
 /** What people and services write for "no value". TV Time's unknown release date is all zeros. */
-const ABSENT_VALUE_PATTERN = /^([-–—?]*|n\/?a|none|null|unknown|000[01]-.*)$/i;
+const ABSENT_VALUE_PATTERN = /^([-–—?]*|n\/?a|no|none|null|unknown|000[01]-.*)$/i;
 
 function createWarning(code, value = "") {
   return { code, value: truncateText(value, MAX_WARNING_VALUE_LENGTH) };

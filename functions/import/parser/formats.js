@@ -35,6 +35,10 @@ function createTypeRules(header) {
   ];
 }
 
+function createWatchlistRules(header, patterns) {
+  return patterns.map((pattern) => ({ header, pattern, fields: WATCHLIST }));
+}
+
 const LETTERBOXD = {
   columns: {
     name: ["name"],
@@ -81,7 +85,10 @@ const TRAKT = {
   ],
 };
 
-const UNWATCHED_FLAG = /^(|no?|not yet|false|0|nein|non)$/i;
+const UNWATCHED_FLAG = /^(no?|nope|not yet|false|0|nein|non|[✗✘❌☐⬜])\p{Variation_Selector}?$/iu;
+const UNWATCHED_STATUS =
+  /to.?(watch|see|do)|want|plan|(watch|wish).?list|backlog|queue|(un|not )(watched|seen|started)/i;
+const NO_MARK = /^[-–—]?$/;
 
 // prettier-ignore
 const SPREADSHEET = {
@@ -101,8 +108,8 @@ const SPREADSHEET = {
     imdbId: ["imdbid", "imdblink", "imdburl", "const", "tconst"],
     date: [
       "watcheddate", "datewatched", "watchdate", "watchedon", "watchedat", "lastwatched",
-      "dateseen", "seenon", "dateviewed", "viewedon", "viewingdate", "date", "when", "datum",
-      "fecha", "data",
+      "dateseen", "seenon", "dateviewed", "viewedon", "viewingdate", "datefinished",
+      "datecompleted", "date", "when", "datum", "fecha", "data",
     ],
     inexactDate: ["daterated", "ratedat", "dateadded"],
     rating: [
@@ -115,9 +122,10 @@ const SPREADSHEET = {
   reportsIgnoredColumns: true,
   rules: [
     ...createTypeRules("type"),
-    { header: "status", pattern: /to.?(watch|see)|want|plan|watch.?list|(un|not )(watched|seen)/i, fields: WATCHLIST },
-    { header: "watched", pattern: UNWATCHED_FLAG, fields: WATCHLIST },
-    { header: "seen", pattern: UNWATCHED_FLAG, fields: WATCHLIST },
+    ...createWatchlistRules("status", [UNWATCHED_STATUS]),
+    ...createWatchlistRules("watchedon", [UNWATCHED_STATUS, UNWATCHED_FLAG]),
+    ...createWatchlistRules("watched", [UNWATCHED_STATUS, UNWATCHED_FLAG, NO_MARK]),
+    ...createWatchlistRules("seen", [UNWATCHED_STATUS, UNWATCHED_FLAG, NO_MARK]),
   ],
 };
 
