@@ -1,17 +1,26 @@
 import * as architecture from "./architectureMotifs";
 import * as landscapes from "./landscapeMotifs";
+import * as objects from "./objectMotifs";
 import * as patterns from "./patternMotifs";
 import * as symbols from "./symbolMotifs";
 
 /** These motifs put the palette's `ink` behind the caption. The others leave the sky there. */
 export const GROUNDED_MOTIFS = Object.values({ ...architecture, ...landscapes });
 
-/** Ordered from the most to the least specific genre. A title uses the first one that it has. */
+/** Ordered from the most to the least specific genre. */
 export const GENRE_ARTWORK = {
-  Western: { moods: ["warm"], motifs: [landscapes.composeDesert] },
+  Western: {
+    moods: ["warm"],
+    motifs: [
+      landscapes.composeDesert,
+      objects.composeSheriffStar,
+      landscapes.composeMountains,
+      objects.composeCards,
+    ],
+  },
   Sport: {
     moods: ["warm", "bright", "cool"],
-    motifs: [patterns.composeTrack, architecture.composeStaircase],
+    motifs: [patterns.composeTrack, architecture.composeStaircase, objects.composeMedal],
   },
   Horror: {
     moods: ["dark"],
@@ -21,6 +30,10 @@ export const GENRE_ARTWORK = {
       symbols.composeEye,
       architecture.composeDoorway,
       symbols.composeKeyhole,
+      landscapes.composeGraveyard,
+      objects.composeCandle,
+      objects.composeWeb,
+      objects.composeGhost,
     ],
   },
   Documentary: {
@@ -30,13 +43,22 @@ export const GENRE_ARTWORK = {
       landscapes.composeMountains,
       patterns.composeTiles,
       landscapes.composeSea,
+      objects.composeCompass,
     ],
   },
   Music: {
     moods: ["bright", "warm", "cool"],
     motifs: [symbols.composeRecord, patterns.composeEqualizer, architecture.composeStage],
   },
-  War: { moods: ["warm", "dark"], motifs: [landscapes.composeSquadron, landscapes.composeSea] },
+  War: {
+    moods: ["warm", "dark"],
+    motifs: [
+      landscapes.composeSquadron,
+      landscapes.composeSea,
+      objects.composeMedal,
+      objects.composeCandle,
+    ],
+  },
   Animation: {
     moods: ["bright", "cool"],
     motifs: [
@@ -46,6 +68,7 @@ export const GENRE_ARTWORK = {
       landscapes.composeSea,
       landscapes.composeForest,
       patterns.composeTiles,
+      landscapes.composeTree,
     ],
   },
   "Sci-Fi": {
@@ -56,6 +79,8 @@ export const GENRE_ARTWORK = {
       patterns.composeEclipse,
       landscapes.composeRocket,
       architecture.composeDoorway,
+      objects.composeRobot,
+      objects.composeHourglass,
     ],
   },
   Fantasy: {
@@ -65,6 +90,8 @@ export const GENRE_ARTWORK = {
       landscapes.composeForest,
       landscapes.composeMountains,
       patterns.composeEclipse,
+      objects.composeCrown,
+      objects.composeHourglass,
     ],
   },
   Romance: {
@@ -74,6 +101,9 @@ export const GENRE_ARTWORK = {
       symbols.composeUmbrella,
       landscapes.composeSea,
       architecture.composeLighthouse,
+      landscapes.composeTree,
+      objects.composeCocktail,
+      objects.composeWindow,
     ],
   },
   Family: {
@@ -83,6 +113,7 @@ export const GENRE_ARTWORK = {
       symbols.composeKite,
       symbols.composeSmile,
       architecture.composeCastle,
+      landscapes.composeTree,
     ],
   },
   Mystery: {
@@ -93,6 +124,9 @@ export const GENRE_ARTWORK = {
       architecture.composeLighthouse,
       patterns.composeFingerprint,
       symbols.composeEye,
+      objects.composeFedora,
+      objects.composeCandle,
+      objects.composeHourglass,
     ],
   },
   Crime: {
@@ -104,15 +138,28 @@ export const GENRE_ARTWORK = {
       patterns.composeCrosshair,
       symbols.composeKeyhole,
       landscapes.composeRoad,
+      objects.composeFedora,
+      objects.composeCards,
     ],
   },
   History: {
     moods: ["warm", "cool"],
-    motifs: [architecture.composeTemple, symbols.composePortrait, architecture.composeStaircase],
+    motifs: [
+      architecture.composeTemple,
+      symbols.composePortrait,
+      architecture.composeStaircase,
+      objects.composeCrown,
+      objects.composeHourglass,
+    ],
   },
   Biography: {
     moods: ["warm", "cool", "bright"],
-    motifs: [symbols.composePortrait, architecture.composeStaircase, architecture.composeStage],
+    motifs: [
+      symbols.composePortrait,
+      architecture.composeStaircase,
+      architecture.composeStage,
+      objects.composeWindow,
+    ],
   },
   Thriller: {
     moods: ["dark", "warm"],
@@ -122,6 +169,8 @@ export const GENRE_ARTWORK = {
       symbols.composeEye,
       architecture.composeStaircase,
       architecture.composeStreetlamp,
+      objects.composeWeb,
+      objects.composeHourglass,
     ],
   },
   Action: {
@@ -140,6 +189,7 @@ export const GENRE_ARTWORK = {
       landscapes.composeSea,
       landscapes.composeDesert,
       landscapes.composeBalloon,
+      objects.composeCompass,
     ],
   },
   Comedy: {
@@ -151,6 +201,8 @@ export const GENRE_ARTWORK = {
       architecture.composeStage,
       architecture.composeSkyline,
       symbols.composeKite,
+      objects.composeConversation,
+      objects.composeCocktail,
     ],
   },
   Drama: {
@@ -162,6 +214,8 @@ export const GENRE_ARTWORK = {
       architecture.composeLighthouse,
       symbols.composePortrait,
       landscapes.composeSea,
+      landscapes.composeTree,
+      objects.composeWindow,
     ],
   },
 };

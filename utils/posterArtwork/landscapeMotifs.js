@@ -10,6 +10,7 @@ import {
   drawRectangle,
   drawRepeated,
   drawStarField,
+  getPolarPoint,
 } from "./shapes";
 
 function drawRidge(random, y, height) {
@@ -204,5 +205,42 @@ export function composeSaucer(random) {
       "ink",
       drawHill(220, 8) + drawOutline(OUTLINES.figure, 100, random.getInteger(168, 196), 1.1),
     ),
+  ];
+}
+
+export function composeGraveyard(random) {
+  const moonX = random.getInteger(88, 112);
+  return [
+    createFill("accent", drawCircle(moonX, 126, 88), 0.16),
+    createFill("accent", drawCircle(moonX, 126, 66)),
+    createFill("deep", drawHill(192, 18)),
+    createFill("ink", "M92 214V136H70V120H92V94H108V120H130V136H108V214Z"),
+    createFill(
+      "ink",
+      "M24 214V172a17 17 0 0 1 34 0V214ZM142 220L147 180a15 15 0 0 1 30 4L172 220Z",
+    ),
+    createFill("ink", drawHill(208, 10)),
+    createFill(
+      "text",
+      drawOutline(OUTLINES.bird, 40, 50, 1.3) + drawOutline(OUTLINES.bird, 156, 38),
+    ),
+  ];
+}
+
+export function composeTree(random) {
+  const drawLeaves = (radius) =>
+    drawRepeated(
+      12,
+      (index) =>
+        `M${getPolarPoint(112, 96, random.getInteger(radius / 2, radius), index / 12)}h0.1`,
+    );
+  return [
+    createFill("light", drawCircle(36, 44, 16)),
+    createFill("deep", drawHill(192, 24)),
+    createStroke("mid", 48, drawLeaves(48)),
+    createStroke("accent", 40, drawLeaves(32)),
+    createStroke("ink", 4, "M112 150L86 112L72 106M112 136L138 104L140 88M112 140L108 84"),
+    createFill("ink", `M109 134H115L121 216H103Z${drawHill(210, 10)}`),
+    createFill("ink", drawOutline(OUTLINES.figure, 56, 209, 1.1)),
   ];
 }

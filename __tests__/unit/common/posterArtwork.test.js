@@ -1,5 +1,6 @@
 import { GENRES } from "@backrow/domain/genres";
 import { range, uniqBy } from "es-toolkit";
+import { POSTER_PALETTES } from "../../../theme/posterPalettes";
 import { layOutCaption } from "../../../utils/posterArtwork/captionLayout";
 import { composeArtwork } from "../../../utils/posterArtwork/composeArtwork";
 
@@ -17,6 +18,12 @@ test("varies the palette among consecutive ids of one genre", () => {
   const artworks = composeArtworks("Drama", 12);
 
   expect(uniqBy(artworks, ({ palette }) => palette).length).toBeGreaterThanOrEqual(6);
+});
+
+test("takes the palettes from the most specific genre", () => {
+  const { palette } = composeArtwork({ id: "tvm:1", genres: ["Comedy", "Horror"] });
+
+  expect(POSTER_PALETTES.dark).toContain(palette);
 });
 
 test("draws artwork for a title without genres", () => {
