@@ -2,11 +2,11 @@ import { useGetListsQuery } from "../store/libraryApi";
 
 const NO_LISTS = [];
 
-function selectLists({ data, isLoading }) {
-  return { lists: data ?? NO_LISTS, isLoading };
+function selectLists({ data, isLoading, error }) {
+  return { lists: data ?? NO_LISTS, isLoading, error };
 }
 
-/** Returns `{ lists, isLoading }`: every list of which the user is a member, queued edits included. */
+/** Returns in `lists` every list of which the user is a member, queued edits included. */
 export function useLists() {
   return useGetListsQuery(undefined, { selectFromResult: selectLists });
 }

@@ -1,6 +1,6 @@
 import { getListPath } from "@backrow/domain/paths";
-import { collection, doc, orderBy, query, where } from "firebase/firestore";
-import { subscribeToDocument } from "./firestore";
+import { collection, doc, limit, orderBy, query, where } from "firebase/firestore";
+import { fetchDocuments, subscribeToDocument } from "./firestore";
 
 export function subscribeToList({ firestore }, listId, onData, onError) {
   return subscribeToDocument(doc(firestore, getListPath(listId)), onData, onError);
@@ -15,4 +15,8 @@ export function createPublicListQuery({ firestore }, { listId, kind, ownerId }) 
         orderBy("watchedAt", "desc"),
       )
     : query(collection(firestore, getListPath(listId), "items"), orderBy("position"));
+}
+
+export function fetchPublicListRows(firebase, { maxCount, ...list }) {
+  return fetchDocuments(query(createPublicListQuery(firebase, list), limit(maxCount)));
 }

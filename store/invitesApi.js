@@ -1,6 +1,6 @@
-import { callFunction } from "../services/callFunction";
 import { subscribeToInviteeIds } from "../services/invites";
 import { api } from "./api";
+import { createCallableQuery } from "./callableQuery";
 import { createLiveQuery } from "./liveQuery";
 
 const invitesApi = api.injectEndpoints({
@@ -11,15 +11,9 @@ const invitesApi = api.injectEndpoints({
           subscribeToInviteeIds(firebase, { fromId: userId, listId }, onData, onError),
       }),
     ),
-    inviteToList: build.mutation({
-      query: (input) => (context) => callFunction(context.firebase, "inviteToList", input),
-    }),
-    cancelListInvite: build.mutation({
-      query: (input) => (context) => callFunction(context.firebase, "cancelListInvite", input),
-    }),
-    respondToInvite: build.mutation({
-      query: (input) => (context) => callFunction(context.firebase, "respondToInvite", input),
-    }),
+    inviteToList: build.mutation({ query: createCallableQuery("inviteToList") }),
+    cancelListInvite: build.mutation({ query: createCallableQuery("cancelListInvite") }),
+    respondToInvite: build.mutation({ query: createCallableQuery("respondToInvite") }),
   }),
 });
 

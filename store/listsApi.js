@@ -1,7 +1,7 @@
 import { callFunction } from "../services/callFunction";
 import { readListItems, readListTitleIds } from "../services/library/lists";
 import { mirrorListItems } from "../services/library/mirrors";
-import { createPublicListQuery, subscribeToList } from "../services/lists";
+import { createPublicListQuery, fetchPublicListRows, subscribeToList } from "../services/lists";
 import { api } from "./api";
 import { createLibraryQuery, createLiveQuery } from "./liveQuery";
 import { createPagedQuery } from "./pagedQuery";
@@ -21,6 +21,9 @@ const listsApi = api.injectEndpoints({
         createQuery: ({ firebase }, list) => createPublicListQuery(firebase, list),
       }),
     ),
+    getAllPublicListRows: build.query({
+      query: (options) => (context) => fetchPublicListRows(context.firebase, options),
+    }),
     getListTitleIds: build.query(
       createLibraryQuery({
         collectionIds: ["items", "watchEntries"],
@@ -59,10 +62,12 @@ const listsApi = api.injectEndpoints({
 });
 
 export const {
+  useGetAllPublicListRowsQuery,
   useGetListTitleIdsQuery,
   useGetPublicListRowsQuery,
   useGetPublicListQuery,
   useGetStreamableTitleIdsQuery,
+  useLazyGetAllPublicListRowsQuery,
   useMirrorListItemsQuery,
   useShuffleListMutation,
 } = listsApi;

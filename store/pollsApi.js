@@ -1,4 +1,3 @@
-import { callFunction } from "../services/callFunction";
 import { readSavedScore, startAttempt, writeSavedScore } from "../services/gameAttempts";
 import {
   saveVote,
@@ -7,13 +6,10 @@ import {
   subscribeToResponses,
 } from "../services/polls";
 import { api } from "./api";
+import { createCallableQuery } from "./callableQuery";
 import { createLiveQuery } from "./liveQuery";
 
-function createCallableQuery(name) {
-  return (input) => (context) => callFunction(context.firebase, name, input);
-}
-
-const pollsApi = api.injectEndpoints({
+export const pollsApi = api.injectEndpoints({
   endpoints: (build) => ({
     getPolls: build.query(
       createLiveQuery({

@@ -1,7 +1,7 @@
 import { callFunction } from "../services/callFunction";
 import { api } from "./api";
 
-const similarTitlesApi = api.injectEndpoints({
+export const similarTitlesApi = api.injectEndpoints({
   endpoints: (build) => ({
     getSimilarTitles: build.query({
       query:

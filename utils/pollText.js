@@ -1,6 +1,7 @@
 import { rankGameEntries } from "@backrow/domain/polls";
 import { countBy } from "es-toolkit";
 import { i18n } from "../translations";
+import { formatRuntime } from "./format";
 import { findResponse } from "./pollResponses";
 
 const MAX_NAME_COUNT = 3;
@@ -48,12 +49,12 @@ function formatAppeal(title, { listCount, sharedGenre }) {
   return title.rating && translate("reason.rating", { rating: title.rating.toFixed(1) });
 }
 
-/** Returns "On 3 of your lists · 104 min · You have it", without the parts that do not apply. */
+/** Returns "On 3 of your lists · 1h 44m · You have it", without the parts that do not apply. */
 export function formatSuggestionReason(title, reason) {
   const parts = [
     formatAppeal(title, reason),
     title.type === "show" && translate("common:show"),
-    title.runtimeMinutes && translate("reason.runtime", { count: title.runtimeMinutes }),
+    formatRuntime(title.runtimeMinutes),
     reason.isSubscribed && translate("common:subscribed"),
   ];
   return parts.filter(Boolean).join(" · ");

@@ -4,9 +4,9 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useGetSimilarTitlesQuery } from "../../store/similarTitlesApi";
 import { POSTER_ASPECT_RATIO, radius, spacing } from "../../theme";
-import { Notice } from "../common/Notice";
 import { PosterRail } from "../common/PosterRail";
-import { SectionHeader } from "../common/SectionHeader";
+import { Section } from "../common/Section";
+import { SectionError } from "../common/SectionError";
 import { Skeleton } from "../common/Skeleton";
 
 const POSTER_WIDTH = 104;
@@ -23,8 +23,7 @@ export function SimilarTitles({ titleId }) {
   }
 
   return (
-    <View style={styles.section}>
-      <SectionHeader title={t("similar.title")} />
+    <Section title={t("similar.title")}>
       {titles && (
         <PosterRail
           titles={titles}
@@ -44,20 +43,12 @@ export function SimilarTitles({ titleId }) {
           ))}
         </View>
       )}
-      {!titles && !isFetching && (
-        <Notice
-          status="warning"
-          message={t("similar.error")}
-          actionLabel={t("common:retry")}
-          onAction={refetch}
-        />
-      )}
-    </View>
+      {!titles && !isFetching && error && <SectionError error={error} onRetry={refetch} />}
+    </Section>
   );
 }
 
 const styles = StyleSheet.create({
-  section: { gap: spacing.md },
   skeletons: {
     flexDirection: "row",
     gap: spacing.md,

@@ -23,6 +23,7 @@ export function CommentComposer({ inputRef, activityId, onPosted }) {
   const [addComment, { error }] = useAddCommentMutation();
   const {
     control,
+    getValues,
     handleSubmit,
     reset,
     formState: { isValid, isSubmitting },
@@ -38,7 +39,8 @@ export function CommentComposer({ inputRef, activityId, onPosted }) {
   async function postComment(fields) {
     const result = await addComment({ activityId, ...fields });
     if (!result.error) {
-      reset();
+      // What was typed while the request ran stays in the field.
+      reset({ text: getValues("text").replace(fields.text, "").trimStart() });
       onPosted();
     }
   }

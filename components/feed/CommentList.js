@@ -11,11 +11,11 @@ import { useDeleteCommentMutation, useGetCommentsQuery } from "../../store/feedA
 import { spacing } from "../../theme";
 import { Button } from "../common/Button";
 import { ConfirmSheet } from "../common/ConfirmSheet";
+import { SectionPlaceholder } from "../common/SectionPlaceholder";
 import { SkeletonRows } from "../common/Skeleton";
 import { showErrorToast } from "../common/toast";
 import { VirtualList } from "../common/VirtualList";
 import { ModerationSheet } from "../friends/ModerationSheet";
-import { SectionPlaceholder } from "../friends/SectionPlaceholder";
 import { CommentRow } from "./CommentRow";
 
 /** Lists an event's comments under header, oldest first. It loads the newest page first. */

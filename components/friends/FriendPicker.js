@@ -5,11 +5,11 @@ import { View } from "react-native";
 import { useInvitableUsers } from "../../hooks/useInvitableUsers";
 import { playHaptic } from "../../services/haptics";
 import { createStyles, radius, spacing } from "../../theme";
-import { getErrorMessage } from "../../translations/errorMessage";
 import { Avatar } from "../common/Avatar";
 import { Button } from "../common/Button";
 import { Notice } from "../common/Notice";
 import { SearchField } from "../common/SearchField";
+import { SectionError } from "../common/SectionError";
 import { Skeleton } from "../common/Skeleton";
 import { AvatarBadge } from "./AvatarBadge";
 import { UserTile } from "./UserTile";
@@ -85,14 +85,7 @@ export function FriendPicker({
       );
     }
     if (friends.error) {
-      return (
-        <Notice
-          status="warning"
-          message={getErrorMessage(friends.error)}
-          actionLabel={t("common:retry")}
-          onAction={friends.refetch}
-        />
-      );
+      return <SectionError error={friends.error} onRetry={friends.refetch} />;
     }
     if (searchText) {
       return <Notice icon="search" message={t("picker.noMatch")} />;

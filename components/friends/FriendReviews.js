@@ -1,20 +1,17 @@
 import { meanBy } from "es-toolkit";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 import { useBlockedIds } from "../../hooks/useBlockedIds";
 import { useProfile } from "../../hooks/useProfiles";
 import { useGetFriendReviewsQuery } from "../../store/followsApi";
-import { spacing } from "../../theme";
-import { getErrorMessage } from "../../translations/errorMessage";
 import { Button } from "../common/Button";
-import { Notice } from "../common/Notice";
-import { SectionHeader } from "../common/SectionHeader";
+import { Section } from "../common/Section";
+import { SectionError } from "../common/SectionError";
+import { SectionPlaceholder } from "../common/SectionPlaceholder";
 import { SkeletonRows } from "../common/Skeleton";
 import { Stars } from "../common/Stars";
 import { Byline } from "../feed/Byline";
 import { ReviewCard } from "./ReviewCard";
-import { SectionPlaceholder } from "./SectionPlaceholder";
 
 const COLLAPSED_REVIEW_COUNT = 3;
 
@@ -43,14 +40,7 @@ export function FriendReviews({ titleId }) {
 
   function renderPlaceholder() {
     if (error) {
-      return (
-        <Notice
-          status="warning"
-          message={getErrorMessage(error)}
-          actionLabel={t("common:retry")}
-          onAction={refetch}
-        />
-      );
+      return <SectionError error={error} onRetry={refetch} offlineMessage={t("reviews.offline")} />;
     }
     return currentData ? (
       <SectionPlaceholder icon="chatbubbles-outline" message={t("reviews.empty")} />
@@ -60,13 +50,10 @@ export function FriendReviews({ titleId }) {
   }
 
   return (
-    <View style={styles.section}>
-      <SectionHeader
-        title={t("reviews.title")}
-        subtitle={
-          reviews.length > 1 && t("reviews.average", { averageStars, count: reviews.length })
-        }
-      />
+    <Section
+      title={t("reviews.title")}
+      subtitle={reviews.length > 1 && t("reviews.average", { averageStars, count: reviews.length })}
+    >
       {reviews.length === 0 && renderPlaceholder()}
       {visibleReviews.map((review) => (
         <FriendReview key={review.id} review={review} />
@@ -78,10 +65,6 @@ export function FriendReviews({ titleId }) {
           onPress={() => setIsExpanded(true)}
         />
       )}
-    </View>
+    </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  section: { gap: spacing.md },
-});

@@ -6,6 +6,7 @@ import { spacing } from "../../theme";
 import { Avatar } from "../common/Avatar";
 import { Card } from "../common/Card";
 import { PressableScale } from "../common/PressableScale";
+import { SectionError } from "../common/SectionError";
 import { SkeletonRows } from "../common/Skeleton";
 import { Text } from "../common/Text";
 
@@ -44,9 +45,13 @@ export function UserRow({ user, note, Action }) {
 
 /** A UserRow that loads its profile, so a list reads only the profiles that it shows. */
 export function UserRowById({ userId, ...rowProps }) {
-  const { profile } = useProfile(userId);
+  const { profile, error, refetch } = useProfile(userId);
   if (profile === undefined) {
-    return <SkeletonRows variant="user" count={1} />;
+    return error ? (
+      <SectionError error={error} onRetry={refetch} />
+    ) : (
+      <SkeletonRows variant="user" count={1} />
+    );
   }
   return profile && <UserRow user={profile} {...rowProps} />;
 }

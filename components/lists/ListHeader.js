@@ -1,16 +1,26 @@
 import { LinearGradient } from "expo-linear-gradient";
-import { StyleSheet } from "react-native";
+import { Keyboard, StyleSheet } from "react-native";
 import { useColor, withAlpha } from "../../theme";
 import { Header } from "../common/Header";
 import { getListColor } from "./listStyles";
 
-/** List Detail's top bar, over a glow in the list's color. */
-export function ListHeader({ list, ...headerProps }) {
+/** List Detail's top bar, over a glow in the list's color. During a search, Back ends the search. */
+export function ListHeader({ list, listFilter, actions }) {
   const color = useColor(getListColor(list));
+
+  function endSearch() {
+    Keyboard.dismiss();
+    listFilter.setSearch("");
+  }
+
   return (
     <>
       <LinearGradient colors={[withAlpha(color, 0.3), withAlpha(color, 0)]} style={styles.glow} />
-      <Header hasBackButton {...headerProps} />
+      {listFilter.isSearching ? (
+        <Header hasBackButton title={list.name} onBack={endSearch} />
+      ) : (
+        <Header hasBackButton actions={actions} />
+      )}
     </>
   );
 }

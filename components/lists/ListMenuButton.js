@@ -45,6 +45,13 @@ export function ListMenuButton({ list }) {
         title={list.name}
         actions={[
           isOwner && { icon: "create", label: t("menu.edit"), onPress: editSheet.open },
+          // A collaborative list has its invite button beside its members.
+          list.visibility !== "collaborative" && {
+            icon: "person-add",
+            label: t("members.inviteFriends"),
+            description: t("menu.inviteHint"),
+            onPress: editSheet.open,
+          },
           {
             icon: removal.icon,
             label: t(`menu.${removal.key}`),

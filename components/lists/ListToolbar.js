@@ -9,7 +9,7 @@ import { UpgradeSheet } from "../pro/UpgradeSheet";
 import { SortChip } from "./SortChip";
 
 /** listFilter is the result of useListFilter. */
-export function ListToolbar({ list, listFilter }) {
+export function ListToolbar({ list, listFilter, canReorder = false }) {
   const { t } = useTranslation("lists");
   const navigation = useNavigation();
   const { limits } = useAccount();
@@ -36,7 +36,7 @@ export function ListToolbar({ list, listFilter }) {
           isSelected={isServiceFilterOn}
           onPress={limits.platformFilter ? toggleServiceFilter : upgradeSheet.open}
         />
-        {list.kind !== "watched" && (
+        {canReorder && (
           <Chip
             icon="reorder-three"
             label={t("reorder.title")}

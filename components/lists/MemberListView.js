@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useDisclosure } from "../../hooks/useDisclosure";
 import { useMemberList } from "../../hooks/useMemberList";
 import { spacing } from "../../theme";
@@ -18,6 +18,7 @@ import { ListItemMenu } from "./ListItemMenu";
 import { ListMenuButton } from "./ListMenuButton";
 import { ListToolbar } from "./ListToolbar";
 import { MembersBar } from "./MembersBar";
+import { NoMatches } from "./NoMatches";
 import { RandomPickButton } from "./RandomPickButton";
 import { ShareListButton } from "./ShareListButton";
 import { LIST_KIND_STYLES } from "./listStyles";
@@ -30,17 +31,11 @@ export function MemberListView({ list }) {
   const itemMenu = useDisclosure();
   const [menuTitle, setMenuTitle] = useState(null);
   const [isGrid, setIsGrid] = useState(list.kind === "watched" || list.kind === "favorites");
-  const { isSearching } = listFilter;
   const hasTitles = items.length > 0 || list.itemCount > 0 || listFilter.isFiltered;
 
   function openItemMenu(item) {
     setMenuTitle(item.title);
     itemMenu.open();
-  }
-
-  function endSearch() {
-    Keyboard.dismiss();
-    listFilter.setSearch("");
   }
 
   const actions = (
@@ -55,12 +50,6 @@ export function MemberListView({ list }) {
       <ShareListButton list={list} />
       <ListMenuButton list={list} />
     </>
-  );
-
-  const header = isSearching ? (
-    <ListHeader list={list} title={list.name} onBack={endSearch} />
-  ) : (
-    <ListHeader list={list} actions={actions} />
   );
 
   const summary = (
@@ -88,19 +77,15 @@ export function MemberListView({ list }) {
   // A search hides the summary, which would leave the results under the keyboard.
   const controls = (
     <View style={styles.controls}>
-      {!isSearching && summary}
-      {hasTitles && <ListToolbar list={list} listFilter={listFilter} />}
+      {!listFilter.isSearching && summary}
+      {hasTitles && (
+        <ListToolbar list={list} listFilter={listFilter} canReorder={list.kind !== "watched"} />
+      )}
     </View>
   );
 
   const emptyState = listFilter.isFiltered ? (
-    <EmptyState
-      icon="search"
-      title={t("empty.filtered.title")}
-      message={t("empty.filtered.message")}
-      actionLabel={t("empty.filtered.action")}
-      onAction={listFilter.clearFilter}
-    />
+    <NoMatches onClearFilter={listFilter.clearFilter} />
   ) : (
     <EmptyState
       icon={LIST_KIND_STYLES[list.kind].icon}
@@ -113,7 +98,10 @@ export function MemberListView({ list }) {
   );
 
   return (
-    <Screen header={header} hasGutter={false}>
+    <Screen
+      header={<ListHeader list={list} listFilter={listFilter} actions={actions} />}
+      hasGutter={false}
+    >
       <OfflineBar hasGutter message={t("detail.offline")} />
       <VirtualList
         // FlashList cannot change its column count in place.

@@ -1,21 +1,23 @@
 import { useNavigation } from "@react-navigation/native";
-import { shuffle, uniqBy } from "es-toolkit";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useDisclosure } from "../../hooks/useDisclosure";
-import { usePages } from "../../hooks/usePages";
 import { useProfile } from "../../hooks/useProfiles";
-import { useGetPublicListRowsQuery } from "../../store/listsApi";
+import { MAX_FILTERED_ROW_COUNT, usePublicList } from "../../hooks/usePublicList";
 import { spacing } from "../../theme";
 import { Chip } from "../common/Chip";
 import { EmptyState } from "../common/EmptyState";
 import { IconButton } from "../common/IconButton";
+import { Notice } from "../common/Notice";
+import { OfflineBar } from "../common/OfflineBar";
 import { PosterTile } from "../common/PosterTile";
 import { Screen } from "../common/Screen";
 import { VirtualList } from "../common/VirtualList";
 import { ReportSheet } from "../friends/ReportSheet";
 import { ListHeader } from "./ListHeader";
 import { ListHero } from "./ListHero";
+import { ListToolbar } from "./ListToolbar";
+import { NoMatches } from "./NoMatches";
 import { RandomPickButton } from "./RandomPickButton";
 import { ShareListButton } from "./ShareListButton";
 
@@ -24,10 +26,11 @@ export function PublicListView({ list }) {
   const { t } = useTranslation("lists");
   const navigation = useNavigation();
   const reportSheet = useDisclosure();
-  const { id: listId, kind, ownerId } = list;
+  const { id: listId, ownerId } = list;
   const { profile: owner } = useProfile(ownerId);
-  const { rows, listProps } = usePages(useGetPublicListRowsQuery({ listId, kind, ownerId }));
-  const titles = uniqBy(rows, (row) => row.titleId).map((row) => row.title);
+  const { titles, coverTitles, isTruncated, listFilter, listState, getShuffledTitles } =
+    usePublicList(list);
+  const hasTitles = coverTitles.length > 0;
 
   const actions = (
     <>
@@ -36,8 +39,29 @@ export function PublicListView({ list }) {
     </>
   );
 
+  const summary = (
+    <>
+      <ListHero list={{ ...list, coverTitles }}>
+        {owner && (
+          <Chip
+            icon="person"
+            label={t("detail.byOwner", { name: owner.displayName })}
+            onPress={() => navigation.push("FriendProfile", { userId: ownerId })}
+          />
+        )}
+      </ListHero>
+      {hasTitles && (
+        <RandomPickButton getShuffledTitles={getShuffledTitles} isDisabled={titles.length === 0} />
+      )}
+    </>
+  );
+
   return (
-    <Screen header={<ListHeader list={list} actions={actions} />} hasGutter={false}>
+    <Screen
+      header={<ListHeader list={list} listFilter={listFilter} actions={actions} />}
+      hasGutter={false}
+    >
+      <OfflineBar hasGutter />
       <VirtualList
         data={titles}
         numColumns={3}
@@ -51,26 +75,25 @@ export function PublicListView({ list }) {
         )}
         header={
           <View style={styles.header}>
-            <ListHero list={{ ...list, coverTitles: titles }}>
-              {owner && (
-                <Chip
-                  icon="person"
-                  label={t("detail.byOwner", { name: owner.displayName })}
-                  onPress={() => navigation.push("FriendProfile", { userId: ownerId })}
-                />
-              )}
-            </ListHero>
-            {titles.length > 0 && <RandomPickButton getShuffledTitles={() => shuffle(titles)} />}
+            {!listFilter.isSearching && summary}
+            {hasTitles && <ListToolbar list={list} listFilter={listFilter} />}
+            {isTruncated && (
+              <Notice message={t("detail.truncated", { count: MAX_FILTERED_ROW_COUNT })} />
+            )}
           </View>
         }
         emptyState={
-          <EmptyState
-            icon="albums"
-            title={t("empty.public.title")}
-            message={t("empty.public.message")}
-          />
+          listFilter.isFiltered ? (
+            <NoMatches onClearFilter={listFilter.clearFilter} />
+          ) : (
+            <EmptyState
+              icon="albums"
+              title={t("empty.public.title")}
+              message={t("empty.public.message")}
+            />
+          )
         }
-        {...listProps}
+        {...listState}
       />
       <ReportSheet
         target={{ type: "list", id: listId, userId: ownerId }}

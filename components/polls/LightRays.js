@@ -1,21 +1,12 @@
-import { range } from "es-toolkit";
 import { useId } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Circle, Defs, Path, RadialGradient, Stop } from "react-native-svg";
 import { CINEMA_COLORS } from "../../theme/polls";
+import { drawRays } from "../../utils/posterArtwork/shapes";
 
 const RADIUS = 260;
 const RAY_COUNT = 16;
-
-function getEdgePoint(turnFraction) {
-  const angle = 2 * Math.PI * turnFraction;
-  return `${RADIUS * (1 + Math.cos(angle))} ${RADIUS * (1 + Math.sin(angle))}`;
-}
-
-const RAYS_PATH = range(RAY_COUNT)
-  .map((index) => [index, index + 0.5].map((edge) => getEdgePoint(edge / RAY_COUNT)))
-  .map(([start, end]) => `M${RADIUS} ${RADIUS} L${start} L${end} Z`)
-  .join(" ");
+const RAYS_PATH = drawRays(RADIUS, RADIUS, RAY_COUNT);
 
 /** Radiates from the centre of its parent and overflows it. */
 export function LightRays() {

@@ -58,6 +58,12 @@ export function PollForm({ header, initialTitle, initialInvitees }) {
     }
   }
 
+  // The invalid field may be scrolled out of view.
+  function handleInvalid() {
+    playHaptic("error");
+    showToast({ status: "warning", message: t("create.incomplete") });
+  }
+
   return (
     <Screen
       isScrollable
@@ -70,7 +76,7 @@ export function PollForm({ header, initialTitle, initialInvitees }) {
             label={t("create.send")}
             isLoading={form.isSubmitting}
             isDisabled={!isOnline || isSuggesting}
-            onPress={form.handleSubmit(sendPoll, () => playHaptic("error"))}
+            onPress={form.handleSubmit(sendPoll, handleInvalid)}
           />
         </>
       }

@@ -1,11 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { useDeferredAction } from "../../hooks/useDeferredAction";
 import { useDisclosure } from "../../hooks/useDisclosure";
 import { usePollInvite } from "../../hooks/usePollInvite";
 import { spacing } from "../../theme";
-import { ActionSheet } from "../common/ActionSheet";
 import { Button } from "../common/Button";
+import { ConfirmSheet } from "../common/ConfirmSheet";
 import { showErrorToast } from "../common/toast";
 
 export function PollInviteActions({ poll }) {
@@ -13,6 +14,7 @@ export function PollInviteActions({ poll }) {
   const navigation = useNavigation();
   const { joinPoll, declinePoll, isResponding } = usePollInvite(poll);
   const sheet = useDisclosure();
+  const { closeThenRun, onClosed } = useDeferredAction(sheet.close);
 
   // Declining revokes access, so the screen closes first.
   function handleDecline() {
@@ -35,20 +37,15 @@ export function PollInviteActions({ poll }) {
         onPress={() => joinPoll().catch(showErrorToast)}
         style={styles.action}
       />
-      <ActionSheet
+      <ConfirmSheet
         isVisible={sheet.isVisible}
         onClose={sheet.close}
+        onClosed={onClosed}
+        onConfirm={() => closeThenRun(handleDecline)}
         icon="mail-open"
         title={t("detail.declineTitle")}
-        actions={[
-          {
-            icon: "close-circle-outline",
-            label: t("detail.declineConfirm"),
-            description: t("detail.declineMessage"),
-            isDestructive: true,
-            onPress: handleDecline,
-          },
-        ]}
+        message={t("detail.declineMessage")}
+        confirmLabel={t("detail.declineConfirm")}
       />
     </View>
   );

@@ -3,11 +3,10 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useGetTasteMatchQuery } from "../../store/pollsApi";
 import { createStyles, radius, spacing } from "../../theme";
-import { getErrorMessage } from "../../translations/errorMessage";
 import { Card } from "../common/Card";
 import { IconTile } from "../common/IconTile";
-import { Notice } from "../common/Notice";
 import { Poster } from "../common/Poster";
+import { SectionError } from "../common/SectionError";
 import { Skeleton } from "../common/Skeleton";
 import { Text } from "../common/Text";
 import { MatchRing } from "./MatchRing";
@@ -66,13 +65,7 @@ export function TasteMatchCard({ userId }) {
 
   if (!currentData) {
     return error ? (
-      <Notice
-        status="warning"
-        title={t("tasteMatch.title")}
-        message={getErrorMessage(error)}
-        actionLabel={t("common:retry")}
-        onAction={refetch}
-      />
+      <SectionError title={t("tasteMatch.title")} error={error} onRetry={refetch} />
     ) : (
       <Skeleton height={118} borderRadius={radius.card} />
     );

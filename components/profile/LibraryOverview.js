@@ -6,9 +6,9 @@ import { useViewingSheet } from "../../hooks/useViewingSheet";
 import { spacing } from "../../theme";
 import { FeatureCard } from "../common/FeatureCard";
 import { PosterRail } from "../common/PosterRail";
-import { SectionPlaceholder } from "../friends/SectionPlaceholder";
+import { Section } from "../common/Section";
+import { SectionPlaceholder } from "../common/SectionPlaceholder";
 import { OwnReviewCard } from "../reviews/OwnReviewCard";
-import { Section } from "../title/Section";
 import { ViewingSheet } from "../title/ViewingSheet";
 import { DiaryRow } from "./DiaryRow";
 import { TasteSummary } from "./TasteSummary";
@@ -35,6 +35,8 @@ export function LibraryOverview({ userId, overview }) {
         />
       )}
       <Section
+        icon="heart"
+        color="favorite"
         title={t("favorites.title")}
         actionLabel={favoriteTitles.length > 0 && t("favorites.seeAll")}
         onAction={() => navigate("ListDetail", { listId: getListId(userId, "favorites") })}
@@ -49,6 +51,8 @@ export function LibraryOverview({ userId, overview }) {
         )}
       </Section>
       <Section
+        icon="eye"
+        color="success"
         title={t("diary.title")}
         actionLabel={entries.length > 0 && t("diary.seeAll")}
         onAction={() => navigate("Diary")}
@@ -61,6 +65,8 @@ export function LibraryOverview({ userId, overview }) {
         )}
       </Section>
       <Section
+        icon="star"
+        color="rating"
         title={t("reviews.title")}
         actionLabel={reviews.length > 0 && t("reviews.seeAll")}
         onAction={() => navigate("OwnReviews")}

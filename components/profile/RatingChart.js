@@ -2,7 +2,7 @@ import { MAX_STARS, STAR_STEP } from "@backrow/domain/reviews";
 import { range, sumBy } from "es-toolkit";
 import { useTranslation } from "react-i18next";
 import { Pill } from "../common/Pill";
-import { SectionPlaceholder } from "../friends/SectionPlaceholder";
+import { SectionPlaceholder } from "../common/SectionPlaceholder";
 import { BarChart } from "./BarChart";
 import { ChartCard } from "./ChartCard";
 

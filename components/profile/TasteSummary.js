@@ -2,8 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { useGenreWeights } from "../../hooks/useGenreWeights";
 import { Card } from "../common/Card";
-import { SectionPlaceholder } from "../friends/SectionPlaceholder";
-import { Section } from "../title/Section";
+import { Section } from "../common/Section";
+import { SectionPlaceholder } from "../common/SectionPlaceholder";
 import { WeightBars } from "./WeightBars";
 
 const GENRE_COUNT = 3;
@@ -15,6 +15,8 @@ export function TasteSummary() {
 
   return (
     <Section
+      icon="sparkles"
+      color="pro"
       title={t("taste.title")}
       actionLabel={t("taste.seeAll")}
       onAction={() => navigation.navigate("Taste")}

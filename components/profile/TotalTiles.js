@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { formatCount } from "../../utils/format";
-import { FactCard } from "../title/FactCard";
+import { FactCard } from "../common/FactCard";
 
 export function TotalTiles({ totals: { viewingCount, movieCount, showCount, reviewCount } }) {
   const { t } = useTranslation("profile");

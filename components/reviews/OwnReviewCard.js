@@ -6,11 +6,10 @@ import { spacing } from "../../theme";
 import { formatDate } from "../../utils/format";
 import { Card } from "../common/Card";
 import { IconButton } from "../common/IconButton";
-import { Poster } from "../common/Poster";
-import { PressableScale } from "../common/PressableScale";
 import { Stars } from "../common/Stars";
 import { Text } from "../common/Text";
 import { ReviewText } from "../feed/ReviewText";
+import { ReviewedTitle } from "./ReviewedTitle";
 
 /** One of the user's reviews. With hasTitle it names its title and links to it. */
 export function OwnReviewCard({ review, hasTitle = false }) {
@@ -21,37 +20,23 @@ export function OwnReviewCard({ review, hasTitle = false }) {
   const [expandedId, setExpandedId] = useState(null);
   const isExpanded = expandedId === id;
 
-  const summary = (
-    <View style={styles.summary}>
-      {hasTitle && (
-        <Text variant="bodyStrong" numberOfLines={2}>
-          {title.name}
-        </Text>
-      )}
-      <Stars stars={stars} size={hasTitle ? 15 : 20} />
-      <Text variant="caption" weight="medium" color="textSecondary">
-        {formatDate(createdAt)}
-        {hasSpoiler && ` · ${t("review.spoilerBadge")}`}
-      </Text>
-    </View>
+  const caption = (
+    <Text variant="caption" weight="medium" color="textSecondary">
+      {formatDate(createdAt)}
+      {hasSpoiler && ` · ${t("review.spoilerBadge")}`}
+    </Text>
   );
 
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
         {hasTitle ? (
-          <PressableScale
-            accessibilityLabel={title.name}
-            accessibilityHint={t("common:stars", { stars })}
-            pressedScale={0.98}
-            onPress={() => navigation.push("TitleDetail", { titleId: title.id })}
-            style={[styles.row, styles.link]}
-          >
-            <Poster title={title} width={44} />
-            {summary}
-          </PressableScale>
+          <ReviewedTitle review={review}>{caption}</ReviewedTitle>
         ) : (
-          summary
+          <View style={styles.summary}>
+            <Stars stars={stars} size={20} />
+            {caption}
+          </View>
         )}
         <IconButton
           variant="plain"
@@ -73,6 +58,5 @@ export function OwnReviewCard({ review, hasTitle = false }) {
 const styles = StyleSheet.create({
   card: { gap: 10, padding: spacing.md },
   row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
-  link: { flex: 1 },
   summary: { flex: 1, alignItems: "flex-start", gap: spacing.xs },
 });

@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Avatar } from "../common/Avatar";
 import { ChipGroup } from "../common/ChipGroup";
+import { Section } from "../common/Section";
 import { Text } from "../common/Text";
-import { Section } from "./Section";
 
 export function CastRail({ names }) {
   const { t } = useTranslation("title");

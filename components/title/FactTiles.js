@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { formatRuntime } from "../../utils/format";
-import { FactCard } from "./FactCard";
+import { FactCard } from "../common/FactCard";
 
 export function FactTiles({ title: { type, rating, year, runtimeMinutes, ageRating } }) {
   const { t } = useTranslation("title");

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { useTitleStatus } from "../../hooks/useTitleStatus";
+import { Section } from "../common/Section";
 import { OwnReviewCard } from "../reviews/OwnReviewCard";
-import { Section } from "./Section";
 
 export function OwnReview({ titleId }) {
   const { t } = useTranslation("title");

@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 import { useTitleStatus } from "../../hooks/useTitleStatus";
 import { formatCalendarDate } from "../../utils/format";
 import { RowGroup } from "../common/RowGroup";
+import { Section } from "../common/Section";
 import { SettingsRow } from "../common/SettingsRow";
-import { Section } from "./Section";
 
 const COLLAPSED_ENTRY_COUNT = 3;
 

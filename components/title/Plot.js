@@ -1,9 +1,9 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { Section } from "../common/Section";
 import { Text } from "../common/Text";
 import { TextLink } from "../common/TextLink";
-import { Section } from "./Section";
 
 const MAX_UNCOLLAPSED_LENGTH = 340;
 const COLLAPSED_LINE_COUNT = 5;

@@ -2,7 +2,7 @@ import { compact } from "es-toolkit";
 import { useTranslation } from "react-i18next";
 import { Row } from "../common/Row";
 import { RowGroup } from "../common/RowGroup";
-import { Section } from "./Section";
+import { Section } from "../common/Section";
 
 export function TitleCredits({ title: { directors, networks, language } }) {
   const { t } = useTranslation("title");

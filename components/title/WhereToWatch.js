@@ -1,14 +1,12 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 import { useAccount } from "../../hooks/useAccount";
 import { useGetAvailabilityQuery } from "../../store/catalogApi";
-import { radius, spacing } from "../../theme";
-import { getErrorMessage } from "../../translations/errorMessage";
+import { radius } from "../../theme";
 import { getCountryName } from "../../utils/countries";
-import { Notice } from "../common/Notice";
 import { Row } from "../common/Row";
 import { RowGroup } from "../common/RowGroup";
-import { SectionHeader } from "../common/SectionHeader";
+import { Section } from "../common/Section";
+import { SectionError } from "../common/SectionError";
 import { Skeleton } from "../common/Skeleton";
 import { OfferGroups } from "./OfferGroups";
 
@@ -36,30 +34,17 @@ export function WhereToWatch({ titleId }) {
         </RowGroup>
       );
     }
-    if (error?.code === "offline") {
-      return <Notice status="warning" icon="cloud-offline" message={t("availability.offline")} />;
-    }
     if (error) {
       return (
-        <Notice
-          status="error"
-          message={getErrorMessage(error)}
-          actionLabel={t("common:retry")}
-          onAction={refetch}
-        />
+        <SectionError error={error} onRetry={refetch} offlineMessage={t("availability.offline")} />
       );
     }
     return <Skeleton width="100%" height={96} borderRadius={radius.card} />;
   }
 
   return (
-    <View style={styles.section}>
-      <SectionHeader title={t("availability.title")} subtitle={getCountryName(user.country)} />
+    <Section title={t("availability.title")} subtitle={getCountryName(user.country)}>
       {renderContent()}
-    </View>
+    </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  section: { gap: spacing.md },
-});

@@ -1,5 +1,3 @@
-/* global document, getComputedStyle, MutationObserver */
-
 /** Runs in the page, so it can use nothing from this module's scope. */
 function observeTextElements(fontScale) {
   // react-native-web gives the outermost element of each Text a dir attribute.

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { EmptyState } from "../../components/common/EmptyState";
 import { Header } from "../../components/common/Header";
+import { OfflineBar } from "../../components/common/OfflineBar";
 import { Screen } from "../../components/common/Screen";
 import { EventList } from "../../components/feed/EventList";
 import { useAccount } from "../../hooks/useAccount";
@@ -26,6 +27,7 @@ export function UserActivityScreen({ navigation, route }) {
         />
       }
     >
+      <OfflineBar hasGutter />
       <EventList
         {...listProps}
         events={events}

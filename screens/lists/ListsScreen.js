@@ -19,7 +19,7 @@ import { spacing } from "../../theme";
 
 export function ListsScreen({ navigation }) {
   const { t } = useTranslation("lists");
-  const { lists, isLoading } = useLists();
+  const { lists, isLoading, error, refetch } = useLists();
   const { ownedCount, limit } = useListAllowance();
   const createSheet = useDisclosure();
   const [customLists, systemLists] = partition(lists, (list) => list.kind === "custom");
@@ -57,6 +57,8 @@ export function ListsScreen({ navigation }) {
         keyExtractor={(list) => list.id}
         renderItem={({ item }) => <ListCard list={item} />}
         isLoading={isLoading}
+        error={error}
+        onRetry={refetch}
         skeleton={<SkeletonRows variant="card" count={3} />}
         header={
           !isLoading && (

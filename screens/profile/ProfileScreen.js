@@ -9,11 +9,14 @@ import { FriendSummary } from "../../components/friends/FriendSummary";
 import { LibraryOverview } from "../../components/profile/LibraryOverview";
 import { useAccount } from "../../hooks/useAccount";
 import { useProfileOverview } from "../../hooks/useProfileOverview";
+import { useRefresh } from "../../hooks/useRefresh";
+import { refreshOwnProfile } from "../../store/refreshThunks";
 
 export function ProfileScreen({ navigation }) {
   const { t } = useTranslation("profile");
   const { userId, profile } = useAccount();
   const { overview, error, refetch } = useProfileOverview(userId);
+  const refreshProps = useRefresh(refreshOwnProfile(userId));
 
   function renderLibrary() {
     if (overview) return <LibraryOverview userId={userId} overview={overview} />;
@@ -23,6 +26,7 @@ export function ProfileScreen({ navigation }) {
 
   return (
     <Screen
+      {...refreshProps}
       isScrollable
       header={
         <Header

@@ -14,12 +14,17 @@ import { TitleLayout } from "../../components/title/TitleLayout";
 import { TitleShortcuts } from "../../components/title/TitleShortcuts";
 import { ViewingSheet } from "../../components/title/ViewingSheet";
 import { WhereToWatch } from "../../components/title/WhereToWatch";
+import { useAccount } from "../../hooks/useAccount";
+import { useRefresh } from "../../hooks/useRefresh";
 import { useTitle } from "../../hooks/useTitle";
 import { useViewingSheet } from "../../hooks/useViewingSheet";
+import { refreshTitle } from "../../store/refreshThunks";
 
 function TitleDetail({ titleId }) {
   const { title, hasDetails, isLoading, error, refetch } = useTitle(titleId);
   const { openNewEntry, openEntry, sheetProps } = useViewingSheet();
+  const { user } = useAccount();
+  const refreshProps = useRefresh(refreshTitle({ titleId, country: user.country }));
 
   if (!title) {
     return <TitleFallback isLoading={isLoading} error={error} onRetry={refetch} />;
@@ -29,6 +34,7 @@ function TitleDetail({ titleId }) {
   return (
     <>
       <TitleLayout
+        {...refreshProps}
         title={title}
         summary={
           <>

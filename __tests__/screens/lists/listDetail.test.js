@@ -2,7 +2,9 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { partition, sortBy, without } from "es-toolkit";
 import { setStringAsync } from "expo-clipboard";
 import { StyleSheet } from "react-native";
+import { SAMPLE_SHOWS } from "../../../dev/seed/sample/shows";
 import { DEFAULT_PAGE_SIZE } from "../../../hooks/useListItems";
+import { PAGE_SIZE } from "../../../services/pages";
 import {
   createTestContext,
   createTestUser,
@@ -173,10 +175,10 @@ test("Copy link copies the list's deep link", async () => {
 });
 
 describe("a link to another user's list", () => {
-  async function openAsVisitor(visibility) {
+  async function openAsVisitor(visibility, titleIds = [JAWS_ID]) {
     const [owner, visitor] = await createTestUsers(2);
     const members = visibility === "collaborative" ? [visitor] : [];
-    const listId = await createCustomList(owner, { visibility, members, titleIds: [JAWS_ID] });
+    const listId = await createCustomList(owner, { visibility, members, titleIds });
     return {
       owner,
       visitor,
@@ -190,6 +192,15 @@ describe("a link to another user's list", () => {
 
     expect(await app.findByRole("button", { name: "Jaws" })).toBeOnTheScreen();
     expect(app.queryByRole("button", { name: "Add titles" })).not.toBeOnTheScreen();
+  });
+
+  test("search finds a title beyond the first page of a public list", async () => {
+    const firstPageIds = SAMPLE_SHOWS.slice(0, PAGE_SIZE).map((show) => show.id);
+    const { app } = await openAsVisitor("public", [...firstPageIds, JAWS_ID]);
+
+    fireEvent.changeText(await app.findByRole("searchbox", { name: "Search this list" }), "jaws");
+
+    expect(await app.findByRole("button", { name: "Jaws" })).toBeOnTheScreen();
   });
 
   test("shows no access for a private list", async () => {

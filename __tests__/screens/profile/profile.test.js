@@ -9,9 +9,11 @@ import {
   readSyncedDocuments,
   renderWithHistory,
 } from "../../support/history";
-import { ALIEN_ID, HEAT_ID } from "../../support/library";
+import { ALIEN_ID, HEAT_ID, createServerUser } from "../../support/library";
 import { pressButton } from "../../support/pressButton";
+import { pullToRefresh } from "../../support/pullToRefresh";
 import { renderApp } from "../../support/renderApp";
+import { createSocialFixtures } from "../../support/social";
 
 test("offers the import to an account without history", async () => {
   const { app } = await renderWithHistory("profile");
@@ -134,4 +136,14 @@ test("resets the genre weights to those of the favorite genres", async () => {
 
   expect(await app.findByLabelText("Comedy: +3")).toBeOnTheScreen();
   expect(app.queryByLabelText("War: −1.5")).not.toBeOnTheScreen();
+});
+
+test("pulling to refresh counts a new follower", async () => {
+  const { app, user } = await renderWithHistory("profile");
+  await app.findByRole("button", { name: "0 followers" });
+  await createSocialFixtures().addFollow(await createServerUser(), user);
+
+  await pullToRefresh(app);
+
+  expect(await app.findByRole("button", { name: "1 follower" })).toBeOnTheScreen();
 });

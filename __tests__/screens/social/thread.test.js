@@ -19,7 +19,7 @@ function openThread(event) {
   return renderApp({ user, path: `activity/${event.id}` });
 }
 
-async function pressButton(app, name) {
+async function pressEnabledButton(app, name) {
   fireEvent.press(await app.findByRole("button", { name, disabled: false }));
 }
 
@@ -28,8 +28,8 @@ test("an author deletes their comment", async () => {
   const comment = await addComment(event, user);
   const app = await openThread(event);
 
-  await pressButton(app, "Delete your comment");
-  await pressButton(app, "Delete");
+  await pressEnabledButton(app, "Delete your comment");
+  await pressEnabledButton(app, "Delete");
 
   await waitUntil(async () => !(await readDocument(comment.path)));
 });
@@ -39,9 +39,9 @@ test("the event's owner deletes another user's comment", async () => {
   const comment = await addComment(event, friend);
   const app = await openThread(event);
 
-  await pressButton(app, "Options for Ada's comment");
-  await pressButton(app, "Delete comment");
-  await pressButton(app, "Delete");
+  await pressEnabledButton(app, "Options for Ada's comment");
+  await pressEnabledButton(app, "Delete comment");
+  await pressEnabledButton(app, "Delete");
 
   await waitUntil(async () => !(await readDocument(comment.path)));
 });
@@ -51,10 +51,10 @@ test("a reader reports a comment", async () => {
   const comment = await addComment(event, friend);
   const app = await openThread(event);
 
-  await pressButton(app, "Options for Ada's comment");
-  await pressButton(app, "Report comment");
+  await pressEnabledButton(app, "Options for Ada's comment");
+  await pressEnabledButton(app, "Report comment");
   fireEvent.press(await app.findByRole("radio", { name: "Spam or scam" }));
-  await pressButton(app, "Send report");
+  await pressEnabledButton(app, "Send report");
 
   const report = await waitUntil(
     async () => (await readAdminCollection("reports", { reporterId: user.uid }))[0],
@@ -84,7 +84,7 @@ test("loads earlier comments on request", async () => {
   await Promise.all(range(PAGE_SIZE).map(() => addComment(event, user)));
   const app = await openThread(event);
 
-  await pressButton(app, "Show earlier comments");
+  await pressEnabledButton(app, "Show earlier comments");
 
   expect(await app.findByText("First!")).toBeOnTheScreen();
 });
@@ -94,7 +94,7 @@ test("keeps the text of a refused comment", async () => {
   const app = await openThread(await addEvent(friend));
   fireEvent.changeText(await app.findByLabelText("Add a comment"), "Hello");
 
-  await pressButton(app, "Post comment");
+  await pressEnabledButton(app, "Post comment");
 
   await app.findByText("You can't comment on this activity.");
   expect(app.getByLabelText("Add a comment")).toHaveDisplayValue("Hello");
@@ -110,4 +110,15 @@ test("says so when the open event is deleted", async () => {
   expect(
     await app.findByRole("header", { name: "This activity isn't available" }),
   ).toBeOnTheScreen();
+});
+
+test("keeps the text that is typed while a comment is being posted", async () => {
+  const app = await openThread(await addEvent(friend));
+  const input = await app.findByLabelText("Add a comment");
+  fireEvent.changeText(input, "First thought");
+  await pressEnabledButton(app, "Post comment");
+
+  fireEvent.changeText(input, "First thought and a second");
+
+  expect(await app.findByDisplayValue("and a second")).toBeOnTheScreen();
 });

@@ -5,9 +5,16 @@ import { subDays } from "date-fns/subDays";
 import { Share } from "react-native";
 import { createTestUser } from "../../support";
 import { findCardElement, getTopCard, renderDiscover } from "../../support/discover";
-import { buildEntryMutation, readSyncedDocuments, renderWithHistory } from "../../support/history";
-import { HEAT_ID, readListTitleIds } from "../../support/library";
+import {
+  buildEntryMutation,
+  buildReviewMutation,
+  readSyncedDocuments,
+  renderWithHistory,
+} from "../../support/history";
+import { HEAT_ID, applyMutations, createServerUser, readListTitleIds } from "../../support/library";
 import { pressButton } from "../../support/pressButton";
+import { pullToRefresh } from "../../support/pullToRefresh";
+import { createSocialFixtures } from "../../support/social";
 import { waitForEmptyOutbox } from "../../support/sync";
 
 const HEAT_PATH = `title/${HEAT_ID}`;
@@ -128,4 +135,16 @@ test("offline, needs a connection for a title that the device does not hold", as
   await app.restart({ path: "title/omdb:tt0" });
 
   expect(await app.findByRole("header", { name: "Needs connection" })).toBeOnTheScreen();
+});
+
+test("pulling to refresh shows a friend's new review", async () => {
+  const { app, user } = await renderWithHistory(HEAT_PATH);
+  await app.findByText("No one you follow has reviewed this yet.");
+  const friend = await createServerUser();
+  await createSocialFixtures().addFollow(user, friend);
+  await applyMutations(friend, [buildReviewMutation(HEAT_ID, 5, "That diner scene")]);
+
+  await pullToRefresh(app);
+
+  expect(await app.findByText("That diner scene")).toBeOnTheScreen();
 });

@@ -9,9 +9,9 @@ import {
 const MOVIE = { type: "movie", rating: 8, runtimeMinutes: 104 };
 
 test.each([
-  [{ listCount: 3, isSubscribed: true }, "On 3 of your lists · 104 min · You have it"],
-  [{ listCount: 0, sharedGenre: "Comedy" }, "You all like Comedy · 104 min"],
-  [{ listCount: 0, sharedGenre: null }, "Rated 8.0 · 104 min"],
+  [{ listCount: 3, isSubscribed: true }, "On 3 of your lists · 1h 44m · You have it"],
+  [{ listCount: 0, sharedGenre: "Comedy" }, "You all like Comedy · 1h 44m"],
+  [{ listCount: 0, sharedGenre: null }, "Rated 8.0 · 1h 44m"],
 ])("formats the reason %j", (reason, expectedText) => {
   expect(formatSuggestionReason(MOVIE, reason)).toBe(expectedText);
 });

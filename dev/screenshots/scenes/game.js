@@ -10,6 +10,7 @@ import { planTaps } from "../../seed/gameTaps.js";
 import { seedPoll } from "../../seed/seedPoll.js";
 
 const POLL_ID = "screenshot-game";
+const LATE_POLL_ID = "screenshot-late-game";
 
 async function playTaps(page, taps, startsAt) {
   const field = await page.getByLabel("Falling posters").boundingBox();
@@ -22,28 +23,30 @@ async function playTaps(page, taps, startsAt) {
   }
 }
 
+async function seedGamePoll(pollId, { context, user }) {
+  const [ines, kofi, sam] = await Promise.all([
+    createUniqueAccount(context, { displayName: "Ines Duarte", avatarColor: "pink" }),
+    createUniqueAccount(context, { displayName: "Kofi Mensah", avatarColor: "green" }),
+    createUniqueAccount(context, { displayName: "Sam Lee", avatarColor: "orange" }),
+  ]);
+  await seedPoll(context, {
+    pollId,
+    mode: "game",
+    host: ines,
+    invitees: [user, kofi, sam],
+    responses: [
+      { user: ines, titleId: "omdb:tt0113277", score: 76 },
+      { user: kofi, titleId: "omdb:tt0073195", score: 48 },
+      { user, titleId: "omdb:tt0078748" },
+    ],
+  });
+}
+
 export const scenes = {
   "game-round": {
     user: { displayName: "Noor Haddad" },
     path: `/polls/${POLL_ID}`,
-    async setup({ context, user }) {
-      const [ines, kofi, sam] = await Promise.all([
-        createUniqueAccount(context, { displayName: "Ines Duarte", avatarColor: "pink" }),
-        createUniqueAccount(context, { displayName: "Kofi Mensah", avatarColor: "green" }),
-        createUniqueAccount(context, { displayName: "Sam Lee", avatarColor: "orange" }),
-      ]);
-      await seedPoll(context, {
-        pollId: POLL_ID,
-        mode: "game",
-        host: ines,
-        invitees: [user, kofi, sam],
-        responses: [
-          { user: ines, titleId: "omdb:tt0113277", score: 76 },
-          { user: kofi, titleId: "omdb:tt0073195", score: 48 },
-          { user, titleId: "omdb:tt0078748" },
-        ],
-      });
-    },
+    setup: (server) => seedGamePoll(POLL_ID, server),
     async run({ page, capture, press, waitForText }) {
       await waitForText("Play for it");
       await capture("game-pick");
@@ -84,6 +87,20 @@ export const scenes = {
       await press("Back to the poll");
       await waitForText("Locked");
       await capture("game-locked");
+    },
+  },
+  "game-refused": {
+    user: { displayName: "Noor Haddad" },
+    path: `/polls/${LATE_POLL_ID}`,
+    setup: (server) => seedGamePoll(LATE_POLL_ID, server),
+    async run({ context, capture, press, waitForText }) {
+      await press("Play for it");
+      await press("Start my round");
+      await waitForText("76 to beat");
+      await context.firestore.doc(`polls/${LATE_POLL_ID}`).update({ closesAt: Date.now() });
+      await press("End round");
+      await waitForText("That score couldn't be counted");
+      await capture("game-refused");
     },
   },
 };

@@ -118,9 +118,11 @@ export const scenes = {
   },
   "list-public": {
     path: "/lists/demo-theo_crime",
-    async run({ capture, waitForText }) {
+    async run({ page, capture, waitForText }) {
       await waitForText("Pick for me");
       await capture("list-public");
+      await page.getByRole("searchbox").fill("the");
+      await capture("list-public-search");
     },
   },
   "list-no-access": {

@@ -1,4 +1,5 @@
-import { range } from "es-toolkit";
+import { millisecondsInDay } from "date-fns/constants";
+import { noop, range } from "es-toolkit";
 import { createUniqueAccount } from "../../seed/createAccount.js";
 import { connectInvitees, seedPoll } from "../../seed/seedPoll.js";
 
@@ -112,6 +113,16 @@ export const scenes = {
   "poll-no-winner": createDetailScene("poll-no-winner", "demo-no-winner", "Final tally"),
   "poll-game-invite": createDetailScene("poll-game-invite", "demo-open-game", "Leaderboard"),
   "poll-game-winner": createDetailScene("poll-game-winner", "demo-closed-game", "Leaderboard"),
+  "poll-deadline": {
+    path: "/polls/demo-open-vote",
+    async run({ page, capture, waitForText }) {
+      await waitForText("Cast your vote");
+      await page.route("**/api-closePoll", noop);
+      await page.clock.setFixedTime(Date.now() + millisecondsInDay);
+      await waitForText("Finding the winner");
+      await capture("poll-deadline");
+    },
+  },
   "poll-invite-states": {
     path: "/polls/demo-open-game",
     async run({ capture, press, waitForText, setOnline }) {

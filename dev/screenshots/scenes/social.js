@@ -41,7 +41,7 @@ export const scenes = {
     path: "/feed",
     async run({ page, capture, waitForText, setOnline }) {
       await waitForText("4 comments");
-      await waitForText("On your list");
+      await waitForText(/^Saved$/);
       await capture("feed");
       await scrollBy(page, 1400);
       await capture("feed-older");

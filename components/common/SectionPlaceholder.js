@@ -1,7 +1,7 @@
 import { View } from "react-native";
 import { createStyles, radius, spacing } from "../../theme";
-import { Icon } from "../common/Icon";
-import { Text } from "../common/Text";
+import { Icon } from "./Icon";
+import { Text } from "./Text";
 
 /** Stands where a section of a screen has nothing to show. */
 export function SectionPlaceholder({ icon, message }) {

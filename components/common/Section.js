@@ -1,10 +1,10 @@
 import { StyleSheet, View } from "react-native";
 import { spacing } from "../../theme";
-import { SectionHeader } from "../common/SectionHeader";
+import { SectionHeader } from "./SectionHeader";
 
-export function Section({ children, ...headerProps }) {
+export function Section({ children, style, ...headerProps }) {
   return (
-    <View style={styles.section}>
+    <View style={[styles.section, style]}>
       <SectionHeader {...headerProps} />
       {children}
     </View>

@@ -1,8 +1,8 @@
 import { View } from "react-native";
 import { createStyles, spacing } from "../../theme";
-import { Card } from "../common/Card";
-import { IconTile } from "../common/IconTile";
-import { Text } from "../common/Text";
+import { Card } from "./Card";
+import { IconTile } from "./IconTile";
+import { Text } from "./Text";
 
 /** Shows facts, each `{ icon, color, value, label }`, in equal columns. */
 export function FactCard({ facts }) {
