@@ -3,6 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Animated, { FadeInDown } from "react-native-reanimated";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useDeferredAction } from "../../hooks/useDeferredAction";
 import { useDisclosure } from "../../hooks/useDisclosure";
 import { playHaptic } from "../../services/haptics";
@@ -21,6 +22,7 @@ export function RandomPickButton({ getShuffledTitles, isDisabled, style }) {
   const sheet = useDisclosure();
   const { closeThenRun, onClosed } = useDeferredAction(sheet.close);
   const [[title, ...nextTitles], setTitles] = useState([]);
+  useAnnouncement(title?.name);
 
   async function openSheet() {
     setTitles(await getShuffledTitles());

@@ -1,12 +1,12 @@
 import { MAX_REVIEW_LENGTH } from "@backrow/domain/reviews";
-import { useRef, useState } from "react";
 import { Controller, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
 import { createStyles, spacing } from "../../theme";
 import { formatTitleMeta } from "../../utils/format";
 import { Card } from "../common/Card";
 import { FormField } from "../common/FormField";
+import { FormScrollView } from "../common/FormScrollView";
 import { OfflineBar } from "../common/OfflineBar";
 import { Poster } from "../common/Poster";
 import { RowGroup } from "../common/RowGroup";
@@ -32,29 +32,9 @@ export function ReviewFields({ control, title, isWatched }) {
   const styles = useStyles();
   const shouldLog = useWatch({ control, name: "shouldLog" });
   const hasText = useWatch({ control, name: "text" }) !== "";
-  const scrollViewRef = useRef(null);
-  const textOffsetRef = useRef(0);
-  const [isTextFocused, setIsTextFocused] = useState(false);
-
-  // The keyboard shrinks the scroll view, and iOS does not scroll a multiline input into view.
-  function revealFocusedText() {
-    if (isTextFocused) {
-      scrollViewRef.current.scrollTo({ y: textOffsetRef.current });
-    }
-  }
-
-  function storeTextOffset({ nativeEvent }) {
-    textOffsetRef.current = nativeEvent.layout.y;
-  }
 
   return (
-    <ScrollView
-      ref={scrollViewRef}
-      onLayout={revealFocusedText}
-      keyboardShouldPersistTaps="handled"
-      showsVerticalScrollIndicator={false}
-      contentContainerStyle={styles.content}
-    >
+    <FormScrollView showsVerticalScrollIndicator={false} contentContainerStyle={styles.content}>
       <OfflineBar message={t("offline")} />
       <Card style={styles.card}>
         <View style={styles.title}>
@@ -70,20 +50,16 @@ export function ReviewFields({ control, title, isWatched }) {
         </View>
         <RatingField control={control} />
       </Card>
-      <View onLayout={storeTextOffset}>
-        <FormField
-          control={control}
-          name="text"
-          label={t("review.text")}
-          placeholder={t("review.placeholder")}
-          errorMessage={t("review.tooLong", { count: MAX_REVIEW_LENGTH })}
-          maxLength={MAX_REVIEW_LENGTH}
-          multiline
-          hasCounter
-          onFocus={() => setIsTextFocused(true)}
-          onBlur={() => setIsTextFocused(false)}
-        />
-      </View>
+      <FormField
+        control={control}
+        name="text"
+        label={t("review.text")}
+        placeholder={t("review.placeholder")}
+        errorMessage={t("review.tooLong", { count: MAX_REVIEW_LENGTH })}
+        maxLength={MAX_REVIEW_LENGTH}
+        multiline
+        hasCounter
+      />
       <RowGroup>
         {hasText && (
           <SwitchField
@@ -113,7 +89,7 @@ export function ReviewFields({ control, title, isWatched }) {
           />
         )}
       </RowGroup>
-    </ScrollView>
+    </FormScrollView>
   );
 }
 
