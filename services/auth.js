@@ -100,6 +100,8 @@ export function getSignInMethod({ auth }, signInProviders) {
 
 /** Renews the sign-in time. Returns `{ appleAuthorizationCode }`, null unless Apple was used. */
 export async function reauthenticate(firebase, signInProviders, { password } = {}) {
+  // A session can start from local data before Auth has restored currentUser.
+  await firebase.auth.authStateReady();
   const user = firebase.auth.currentUser;
   const method = getSignInMethod(firebase, signInProviders);
   if (method === "password") {

@@ -20,6 +20,8 @@ export const USER_FIELDS_BY_COLLECTION_GROUP = {
   comments: ["authorId"],
   feed: ["actorId"],
   inbox: ["actorId", "ownerId"],
+  // Items outlive their list when its deletion is interrupted.
+  items: ["ownerId"],
 };
 
 /** Collections whose documents are deleted together with a subcollection. */

@@ -74,6 +74,16 @@ test("removes the author from more than one page of items", async () => {
   expect(await readAdminCollection(itemsPath, { addedBy: null })).toHaveLength(101);
 });
 
+test("deletes an item whose list is already gone", async () => {
+  const user = await createTestUser();
+  const itemPath = `lists/${user.uid}_deleted/items/${ALIEN_ID}`;
+  await adminFirestore.doc(itemPath).set({ ownerId: user.uid });
+
+  await user.call("deleteAccountData");
+
+  expect(await readAdminDocument(itemPath)).toBeNull();
+});
+
 describe("a phone that is still signed in", () => {
   test("cannot sync its outbox", async () => {
     const user = await createTestUser();

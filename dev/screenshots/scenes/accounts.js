@@ -1,5 +1,3 @@
-import { scrollToText } from "../scrollToText.js";
-
 function fillField(page, label, text) {
   return page.getByLabel(label, { exact: true }).last().fill(text);
 }
@@ -10,8 +8,6 @@ export const scenes = {
     async run({ page, users, capture, press, waitForText, setOnline }) {
       await waitForText("Welcome back");
       await capture("sign-in");
-      await scrollToText(page, "Privacy Policy");
-      await capture("sign-in-end");
       await fillField(page, "Email", users.maya.email);
       await fillField(page, "Password", "not the password");
       await press("Sign in");

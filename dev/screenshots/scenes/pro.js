@@ -1,5 +1,4 @@
 import { applyMutations } from "../../seed/applyMutations.js";
-import { scrollToText } from "../scrollToText.js";
 
 /** Makes the next call of a BillingService method in the page reject with code. */
 function failNextBillingCall(page, methodName, code) {
@@ -23,8 +22,6 @@ export const scenes = {
     async run({ page, capture, press, waitForText }) {
       await waitForText("Restore purchase");
       await capture("paywall");
-      await scrollToText(page, "Privacy Policy");
-      await capture("paywall-end");
       await failNextBillingCall(page, "purchasePro", "purchase-cancelled");
       await press(/^Get Pro/);
       await waitForText("Purchase cancelled");
