@@ -1,5 +1,5 @@
 import { parseInput } from "@backrow/domain/errors";
-import { mutationSchema } from "@backrow/domain/mutations/schema";
+import { MAX_SYNC_BATCH_SIZE, mutationSchema } from "@backrow/domain/mutations/schema";
 import { getTitleSummary } from "@backrow/domain/titles";
 import { createSlice, original } from "@reduxjs/toolkit";
 import { deleteUnsentMutation, insertMutation } from "../services/library/outbox";
@@ -51,6 +51,8 @@ export const outboxSlice = createSlice({
   selectors: {
     selectPendingMutations: (state) => state.mutations,
     selectRefusals: (state) => state.refusals,
+    selectHasBacklog: (state) =>
+      state.mutations.length > MAX_SYNC_BATCH_SIZE && state.failureCount === 0,
     selectIsSyncStalled: (state) =>
       state.mutations.length > 0 && state.failureCount >= STALLED_FAILURE_COUNT,
   },
@@ -58,7 +60,7 @@ export const outboxSlice = createSlice({
 
 export const { batchFailed, batchSent, mutationQueued, mutationRemoved, refusalsShown } =
   outboxSlice.actions;
-export const { selectIsSyncStalled, selectPendingMutations, selectRefusals } =
+export const { selectHasBacklog, selectIsSyncStalled, selectPendingMutations, selectRefusals } =
   outboxSlice.selectors;
 
 /**

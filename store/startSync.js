@@ -17,7 +17,13 @@ import {
 import { batchAcknowledged, libraryChanged } from "./actions";
 import { clockTicked } from "./clockSlice";
 import { connectivityChanged, selectIsOnline } from "./connectivitySlice";
-import { batchFailed, batchSent, mutationQueued, mutationRemoved } from "./outboxSlice";
+import {
+  batchFailed,
+  batchSent,
+  mutationQueued,
+  mutationRemoved,
+  selectHasBacklog,
+} from "./outboxSlice";
 
 const LISTENER_RETRY_DELAY_MS = 10_000;
 
@@ -42,10 +48,15 @@ function startDownload(dispatch, getState, services) {
 
   function startListeners() {
     stopFunctions = [
-      mirrorLists(services, userId, handleError),
       subscribeToAccount(services.firebase, userId, handleAccountDocuments, handleError),
-      replicateLibrary(services, userId, handleError),
     ];
+    // Each response already holds its batch's documents, and their echo would delay the next batch.
+    if (!selectHasBacklog(getState())) {
+      stopFunctions.push(
+        mirrorLists(services, userId, handleError),
+        replicateLibrary(services, userId, handleError),
+      );
+    }
   }
 
   function stopListeners() {
@@ -54,8 +65,21 @@ function startDownload(dispatch, getState, services) {
     stopFunctions = [];
   }
 
+  const removeBacklogListener = dispatch(
+    addListener({
+      predicate: (_, state, previousState) =>
+        selectHasBacklog(state) !== selectHasBacklog(previousState),
+      effect() {
+        stopListeners();
+        startListeners();
+      },
+    }),
+  );
   startListeners();
-  return stopListeners;
+  return () => {
+    removeBacklogListener();
+    stopListeners();
+  };
 }
 
 function startUpload(dispatch, getState, services) {

@@ -15,7 +15,8 @@ import { readCachedValue, writeCachedValue } from "../cache";
 import { getDocument } from "../firestore";
 import { storeServerDocuments } from "./documents";
 
-const PAGE_SIZE = 1000;
+/** The SDK processes a whole page on the JavaScript thread without yielding. */
+const PAGE_SIZE = 200;
 
 /**
  * Concurrent commits can become visible out of updatedAt order. A cursor therefore passes a
