@@ -57,7 +57,7 @@ export function GroupList({ job, header, initialSection, corrections, onPressGro
       header={
         <View style={styles.header}>
           {header}
-          <ChipGroup>
+          <ChipGroup isScrollable>
             {sections.map((name) => (
               <Chip
                 key={name}

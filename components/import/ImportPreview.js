@@ -80,7 +80,7 @@ export function ImportPreview({ job }) {
               />
             }
           />
-          <OfflineBar message={t("offline")} />
+          <OfflineBar hasGutter message={t("offline")} />
         </>
       }
       footer={

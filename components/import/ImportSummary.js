@@ -59,7 +59,7 @@ export function ImportSummary({ job }) {
       header={
         <>
           <Header hasBackButton title={t("summary.title")} subtitle={job.fileName} />
-          <OfflineBar />
+          <OfflineBar hasGutter />
         </>
       }
       footer={

@@ -8,6 +8,7 @@ import { ChipGroup } from "../common/ChipGroup";
 import { OptionRow } from "../common/OptionRow";
 import { SectionHeader } from "../common/SectionHeader";
 import { Text } from "../common/Text";
+import { formatAnswer } from "./questionText";
 
 /** An open question fills a card. One with an answer shrinks to chips that can change it. */
 export function QuestionCard({ question, isDisabled, onAnswer }) {
@@ -16,11 +17,8 @@ export function QuestionCard({ question, isDisabled, onAnswer }) {
   const title = t(`questions.${question.id}.title`);
 
   function getOptionProps({ value }) {
-    const isProfile = question.id === "profile";
     return {
-      label: isProfile
-        ? value || t("questions.profile.unnamed")
-        : t(`questions.${question.id}.${value}`),
+      label: formatAnswer(t, question.id, value),
       isDisabled,
       onPress: () => onAnswer(value),
     };
@@ -48,6 +46,7 @@ export function QuestionCard({ question, isDisabled, onAnswer }) {
           <OptionRow
             key={option.value}
             description={getDescription(option)}
+            style={styles.option}
             {...getOptionProps(option)}
           />
         ))}
@@ -75,5 +74,6 @@ export function QuestionCard({ question, isDisabled, onAnswer }) {
 
 const useStyles = createStyles(({ colors }) => ({
   question: { gap: spacing.sm },
+  option: { backgroundColor: colors.inset },
   open: { borderColor: colors.warning },
 }));

@@ -24,7 +24,7 @@ export function ExportScreen() {
       header={
         <>
           <Header hasBackButton title={t("export.title")} subtitle={t("export.subtitle")} />
-          <OfflineBar message={t("export.offline")} />
+          <OfflineBar hasGutter message={t("export.offline")} />
         </>
       }
     >

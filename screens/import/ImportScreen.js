@@ -27,7 +27,7 @@ export function ImportScreen({ navigation }) {
   const header = (
     <>
       <Header hasBackButton title={t("title")} subtitle={t("subtitle")} />
-      <OfflineBar message={t("offline")} />
+      <OfflineBar hasGutter message={t("offline")} />
     </>
   );
 

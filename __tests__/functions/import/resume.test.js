@@ -142,6 +142,15 @@ describe("the scheduler", () => {
     expect(await readJob(jobId)).toMatchObject({ state: expectedState });
   });
 
+  test("deletes a job whose upload was interrupted", async () => {
+    const jobId = await createAbandonedJob(0);
+    await adminFirestore.doc(`importJobs/${jobId}`).update({ state: "uploaded" });
+
+    await resumeDueImports(createContextAt(LEASE_DURATION_MS));
+
+    expect(await readJob(jobId)).toBeNull();
+  });
+
   test("deletes a preview that was never confirmed", async () => {
     const jobId = await uploadFile(user, HISTORY, { context: createContextAt(0) });
 

@@ -2,7 +2,7 @@ import { MAX_IMPORT_BYTE_COUNT } from "@backrow/domain/imports";
 import { fireEvent } from "@testing-library/react-native";
 import { readAdminDocument, waitUntil } from "../../support";
 import { createFakeFiles } from "../../support/importFiles";
-import { importFile, readEntries, readJob, uploadFile } from "../../support/imports";
+import { importFile, readEntries, readJob, readReviews, uploadFile } from "../../support/imports";
 import { HEAT_ID, createServerUser } from "../../support/library";
 import { renderApp } from "../../support/renderApp";
 
@@ -62,6 +62,17 @@ test("imports dates in the order that the user answers", async () => {
   await confirmPreview(app);
 
   expect(await readEntries(user)).toMatchObject([{ watchedAt: "2023-03-04" }]);
+});
+
+test("imports ratings on a scale that the user switches to", async () => {
+  const app = await renderPreview(["Title,Rating", "Heat,4"]);
+
+  await pressControl(app, "How we read your file");
+  await pressControl(app, "Out of 10", "radio");
+  await app.findByRole("radio", { name: "Out of 10", checked: true });
+  await confirmPreview(app);
+
+  expect(await readReviews(user)).toMatchObject([{ stars: 2 }]);
 });
 
 test("imports the title that the user finds for an unmatched row", async () => {

@@ -65,11 +65,14 @@ export const scenes = {
       await press("Letterboxd");
       await capture("import-instructions");
       await chooseFile(scene, "Film diary.csv", DIARY);
-      await waitForText("In your file: Dune");
+      await waitForText("In your file: Alien");
       await capture("import-preview");
-      await press(/^Dune/);
+      await press("How we read your file");
+      await capture("import-options");
+      await press("How we read your file");
+      await press("Alien");
       await capture("import-correction");
-      await press("Dune (1984)", "radio");
+      await press("Alien (1979)", "radio");
       for (const section of ["Warnings", "Matched"]) {
         await press(new RegExp(`^${section}`));
         await waitForText("Inception");

@@ -7,10 +7,10 @@ import { MAX_BATCH_SIZE } from "../../common/documents.js";
 import { planImport } from "../planImport.js";
 import { buildSections } from "../sections.js";
 
-// Firestore allows 1 MiB a document and 10 MiB a batch.
+// Firestore allows 1 MiB a document, and its emulator 4 MiB a batch.
 const BINARY_CHUNK_BYTE_COUNT = 500_000;
 const SECTION_CHUNK_BYTE_COUNT = 100_000;
-const CHUNKS_PER_BATCH = 16;
+const CHUNKS_PER_BATCH = 8;
 const GZIP_OPTIONS = { level: 1 };
 
 /** The uploaded file is revision 0. Each save of the rows adds a revision. */
@@ -40,12 +40,21 @@ async function readBytes(firestore, location, chunkCount) {
   return Buffer.concat(snapshots.map((snapshot) => snapshot.get("payload")));
 }
 
-export function addChunkWrites(firestore, batch, chunks) {
-  chunks.forEach(({ path, fields }) => batch.set(firestore.doc(path), fields));
+async function writeChunks(firestore, lease, chunks) {
+  for (const batchChunks of chunk(chunks, CHUNKS_PER_BATCH)) {
+    await lease.commit({}, (batch) =>
+      batchChunks.forEach(({ path, fields }) => batch.set(firestore.doc(path), fields)),
+    );
+  }
 }
 
-export function buildFileChunks(jobId, bytes) {
-  return buildChunks({ jobId, revision: FILE_REVISION, name: "file" }, splitBytes(bytes));
+export function countFileChunks(bytes) {
+  return splitBytes(bytes).length;
+}
+
+export function saveJobFile(firestore, lease, bytes) {
+  const location = { jobId: lease.job.id, revision: FILE_REVISION, name: "file" };
+  return writeChunks(firestore, lease, buildChunks(location, splitBytes(bytes)));
 }
 
 export function readJobFile(firestore, job) {
@@ -105,9 +114,7 @@ export async function saveJobRows(firestore, lease, rows, fields) {
   const chunks = Object.entries(payloadsByName).flatMap(([name, payloads]) =>
     buildChunks({ ...location, name }, payloads),
   );
-  for (const batchChunks of chunk(chunks, CHUNKS_PER_BATCH)) {
-    await lease.commit({}, (batch) => addChunkWrites(firestore, batch, batchChunks));
-  }
+  await writeChunks(firestore, lease, chunks);
 
   await lease.commit({
     ...fields,

@@ -9,7 +9,8 @@ const MAX_JOB_COUNT = 50;
 const START_WINDOW_MS = minutesToMilliseconds(4);
 
 function resumeDueJob(context, lease) {
-  if (lease.job.state === "preview") {
+  // A job that never left "uploaded" may lack part of its file.
+  if (["uploaded", "preview"].includes(lease.job.state)) {
     return deleteJob(context.firestore, lease);
   }
   // A run that exhausts its memory or time cannot record its own failure.

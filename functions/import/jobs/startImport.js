@@ -1,7 +1,7 @@
 import { getImportJobPath } from "@backrow/domain/imports";
 import { GrpcStatus } from "firebase-admin/firestore";
 import { getCalendarDate } from "../calendarDate.js";
-import { addChunkWrites, buildFileChunks } from "./jobChunks.js";
+import { countFileChunks, saveJobFile } from "./jobChunks.js";
 import { LEASE_DURATION_MS, readJobLease } from "./jobLease.js";
 import { parseJobFile, runJob } from "./runJob.js";
 
@@ -32,17 +32,14 @@ export async function startImport(context, { userId, user, input: { jobId, fileN
   const job = buildJob({ userId, fileName, timeZone: user.timeZone, createdAt: getNow() });
   const parsedFile = await parseJobFile(job, bytes);
 
-  const fileChunks = buildFileChunks(jobId, bytes);
-  const batch = firestore.batch().create(firestore.doc(getImportJobPath(jobId)), {
-    ...job,
-    sourceFormat: parsedFile.sourceFormat,
-    rows: parsedFile.rows.length,
-    fileChunkCount: fileChunks.length,
-    dueAt: getNow() + LEASE_DURATION_MS,
-  });
-  addChunkWrites(firestore, batch, fileChunks);
   try {
-    await batch.commit();
+    await firestore.doc(getImportJobPath(jobId)).create({
+      ...job,
+      sourceFormat: parsedFile.sourceFormat,
+      rows: parsedFile.rows.length,
+      fileChunkCount: countFileChunks(bytes),
+      dueAt: getNow() + LEASE_DURATION_MS,
+    });
   } catch (error) {
     // A repeated request finds the job that the first one created.
     if (error.code !== GrpcStatus.ALREADY_EXISTS) {
@@ -52,6 +49,7 @@ export async function startImport(context, { userId, user, input: { jobId, fileN
 
   const lease = await readJobLease(context, { userId, jobId });
   if (lease.job.state === "uploaded") {
+    await saveJobFile(firestore, lease, bytes);
     await runJob(context, lease, { parsedFile });
   }
 }
