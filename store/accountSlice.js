@@ -13,7 +13,7 @@ const initialState = {
 
 /** Returns the sequence of this client's last mutation that a usage or taste document includes. */
 export function getAppliedSequence(document, clientId) {
-  return document?.appliedSequences[clientId] ?? 0;
+  return document?.appliedSequences[clientId]?.sequence ?? 0;
 }
 
 export const accountSlice = createSlice({
@@ -48,9 +48,10 @@ export const accountSlice = createSlice({
       }))
       .addCase(sessionEnded, () => ({ ...initialState, isSessionKnown: true }))
       .addCase(batchAcknowledged, (state, { payload }) => {
-        state.acknowledgedSequence = payload.lastSequence;
+        const sequence = getAppliedSequence(payload.usage, state.clientId);
+        state.acknowledgedSequence = sequence;
         for (const name of ["usage", "taste"]) {
-          if (getAppliedSequence(state.documents[name], state.clientId) < payload.lastSequence) {
+          if (getAppliedSequence(state.documents[name], state.clientId) < sequence) {
             state.documents[name] = payload[name];
           }
         }

@@ -6,7 +6,7 @@ export const sessionStarted = createAction("session/started");
 /** Nobody is signed in. Resets every slice that holds user data. */
 export const sessionEnded = createAction("session/ended");
 
-/** The server answered a batch. Payload: `{ mutationIds, refusals, lastSequence, usage, taste }`. */
+/** The server answered a batch. Payload: `{ mutationIds, refusals, usage, taste }`. */
 export const batchAcknowledged = createAction("outbox/batchAcknowledged");
 
 /** The library in SQLite changed. Payload: the ids of the changed collections. */

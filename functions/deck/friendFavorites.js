@@ -1,6 +1,6 @@
 import { groupBy, mapValues, uniqBy } from "es-toolkit";
 
-export const MAX_FAVORITE_EVENT_COUNT = 60;
+const MAX_FAVORITE_EVENT_COUNT = 60;
 
 /**
  * Returns, by titleId, the display names of the followees who recently favorited the title. The

@@ -4,7 +4,7 @@ import { getTitleSummary } from "@backrow/domain/titles";
 import { uniqBy } from "es-toolkit";
 import { readNeighbors } from "./neighbors/store.js";
 
-export const SIMILAR_TITLE_COUNT = 12;
+const SIMILAR_TITLE_COUNT = 12;
 
 const FACTORS = { genreSimilarity: 10, sameType: 2, sameLanguage: 1, sameEra: 1 };
 const MAX_ERA_YEAR_DIFFERENCE = 10;

@@ -1,8 +1,8 @@
 import { AppError } from "@backrow/domain/errors";
 import { FieldValue } from "firebase-admin/firestore";
 import { deleteQueryResults } from "../common/documents.js";
+import { drainQuery } from "../common/drainQuery.js";
 import { removeUserFromPolls } from "../polls/removeUserFromPolls.js";
-import { drainQuery } from "./drainQuery.js";
 import {
   ACTIVITY_ID_VERBS,
   PARENT_COLLECTIONS,

@@ -4,7 +4,7 @@ import { rankCandidates } from "./ranking.js";
 import { getTopCandidates } from "./selection.js";
 
 /** After this many consecutive cards of one type or genre, the next card is of another. */
-export const MAX_RUN_LENGTH = 5;
+const MAX_RUN_LENGTH = 5;
 
 /** A favorite stops steering the selection after this many later swipes. */
 export const RECENT_SWIPE_COUNT = 15;

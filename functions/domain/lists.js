@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { textSchema } from "./text.js";
 
 export const SYSTEM_LIST_NAMES = {
   want: "Want to Watch",
@@ -16,7 +17,7 @@ export const POSITION_STEP = 1024;
 export const listIdSchema = z.string().regex(/^[A-Za-z0-9-]{1,128}_[A-Za-z0-9-]{1,64}$/);
 
 export const listFieldsSchema = z.object({
-  name: z.string().trim().min(1).max(MAX_LIST_NAME_LENGTH),
+  name: textSchema.min(1).max(MAX_LIST_NAME_LENGTH),
   visibility: z.enum(LIST_VISIBILITIES),
 });
 

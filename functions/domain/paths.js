@@ -3,6 +3,10 @@ export function getListId(ownerId, suffix) {
   return `${ownerId}_${suffix}`;
 }
 
+export function getListOwnerId(listId) {
+  return listId.split("_")[0];
+}
+
 export function getListPath(listId) {
   return `lists/${listId}`;
 }
@@ -11,7 +15,7 @@ export function getListItemPath(listId, titleId) {
   return `lists/${listId}/items/${titleId}`;
 }
 
-export function getWatchEntryId(userId, titleId, watchedAt) {
+function getWatchEntryId(userId, titleId, watchedAt) {
   return `${userId}_${titleId}_${watchedAt}`;
 }
 
@@ -19,7 +23,7 @@ export function getWatchEntryPath(userId, titleId, watchedAt) {
   return `watchEntries/${getWatchEntryId(userId, titleId, watchedAt)}`;
 }
 
-export function getReviewId(userId, titleId) {
+function getReviewId(userId, titleId) {
   return `${userId}_${titleId}`;
 }
 

@@ -1,6 +1,8 @@
 import { orderBy, uniq } from "es-toolkit";
 import { z } from "zod";
 import { MAX_GAME_SCORE } from "./gameRound.js";
+import { randomIdSchema } from "./ids.js";
+import { textSchema } from "./text.js";
 import { titleIdSchema } from "./titles.js";
 import { userIdSchema } from "./users.js";
 
@@ -13,8 +15,6 @@ export const MAX_CANDIDATE_COUNT = 6;
 export const MAX_INVITEE_COUNT = 19;
 
 export const MAX_POLL_DURATION_MS = 30 * 24 * 60 * 60 * 1000;
-
-const clientIdSchema = z.string().regex(/^[A-Za-z0-9-]{1,64}$/);
 
 function hasNoDuplicates(values) {
   return uniq(values).length === values.length;
@@ -35,7 +35,7 @@ const inviteeIdsSchema = z
 export const pollFieldsSchema = z
   .object({
     mode: z.enum(POLL_MODES),
-    question: z.string().trim().min(1).max(MAX_QUESTION_LENGTH),
+    question: textSchema.min(1).max(MAX_QUESTION_LENGTH),
     inviteeIds: inviteeIdsSchema,
     candidateTitleIds: z
       .array(titleIdSchema)
@@ -48,13 +48,13 @@ export const pollFieldsSchema = z
     error: `must have at least ${MIN_CANDIDATE_COUNT} ids in vote mode and none in game mode`,
   });
 
-export const createPollSchema = pollFieldsSchema.safeExtend({ pollId: clientIdSchema });
+export const createPollSchema = pollFieldsSchema.safeExtend({ pollId: randomIdSchema });
 
-export const pollReferenceSchema = z.object({ pollId: clientIdSchema });
+export const pollReferenceSchema = z.object({ pollId: randomIdSchema });
 
 export const pickGameTitleSchema = pollReferenceSchema.extend({ titleId: titleIdSchema });
 
-export const startGameSchema = pollReferenceSchema.extend({ attemptId: clientIdSchema });
+export const startGameSchema = pollReferenceSchema.extend({ attemptId: randomIdSchema });
 
 export const submitScoreSchema = pollReferenceSchema.extend({
   score: z.int(`must be an integer from 0 to ${MAX_GAME_SCORE}`).min(0).max(MAX_GAME_SCORE),

@@ -1,5 +1,6 @@
 import { clamp } from "es-toolkit";
 import { z } from "zod";
+import { textSchema } from "./text.js";
 
 export const MAX_REVIEW_LENGTH = 2000;
 export const MAX_STARS = 5;
@@ -7,7 +8,7 @@ export const STAR_STEP = 0.5;
 
 export const reviewFieldsSchema = z.object({
   stars: z.number().min(STAR_STEP).max(MAX_STARS).multipleOf(STAR_STEP),
-  text: z.string().trim().max(MAX_REVIEW_LENGTH),
+  text: textSchema.max(MAX_REVIEW_LENGTH),
   hasSpoiler: z.boolean(),
 });
 

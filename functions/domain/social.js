@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { listIdSchema } from "./lists.js";
+import { textSchema } from "./text.js";
 import { userIdSchema } from "./users.js";
 
 export const MAX_COMMENT_LENGTH = 500;
@@ -10,7 +11,7 @@ export const REPORT_REASONS = ["spam", "harassment", "inappropriate", "spoiler",
 
 const documentIdSchema = z.string().regex(/^[A-Za-z0-9][\w:-]{0,399}$/);
 
-export const commentSchema = z.object({ text: z.string().trim().min(1).max(MAX_COMMENT_LENGTH) });
+export const commentSchema = z.object({ text: textSchema.min(1).max(MAX_COMMENT_LENGTH) });
 
 export const commentDeletionSchema = z.object({
   activityId: documentIdSchema,

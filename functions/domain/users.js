@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { GENRES, genreSchema } from "./genres.js";
 import { STREAMING_SERVICES, serviceIdSchema } from "./streamingServices.js";
+import { textSchema } from "./text.js";
 
 export const AVATAR_COLORS = ["blue", "violet", "pink", "red", "orange", "green", "teal", "slate"];
 
@@ -23,7 +24,7 @@ export const usernameSchema = z
   // Firestore reserves document ids that start and end with two underscores.
   .refine((username) => !/^__.*__$/.test(username));
 
-export const displayNameSchema = z.string().trim().min(1).max(40);
+export const displayNameSchema = textSchema.min(1).max(40);
 
 export const countrySchema = z.string().regex(/^[A-Z]{2}$/);
 

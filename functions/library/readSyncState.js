@@ -1,22 +1,9 @@
 import { SYSTEM_LIST_NAMES } from "@backrow/domain/lists";
-import { requiresTitle } from "@backrow/domain/mutations/plan";
 import { getListId, getListPath } from "@backrow/domain/paths";
-import { getTitleSummary } from "@backrow/domain/titles";
 import { getUserSummary } from "@backrow/domain/users";
 import { omit, uniq } from "es-toolkit";
 import { assertAccountExists } from "../common/callable.js";
 import { getDocument } from "../common/documents.js";
-
-/** Returns a Map from titleId to summary for the mutations that embed a title. */
-export async function readTitleSummaries(firestore, mutations) {
-  const titleIds = uniq(mutations.filter(requiresTitle).map(({ titleId }) => titleId));
-  if (titleIds.length === 0) {
-    return new Map();
-  }
-  const snapshots = await firestore.getAll(...titleIds.map((id) => firestore.doc(`titles/${id}`)));
-  const titles = snapshots.map(getDocument).filter(Boolean);
-  return new Map(titles.map((title) => [title.id, getTitleSummary(title)]));
-}
 
 async function countCustomLists(firestore, transaction, userId) {
   const lists = firestore
@@ -57,7 +44,7 @@ export async function readSyncState(
     actor: getUserSummary(getDocument(profile)),
     usage: usage.data(),
     taste: omit(taste.data(), ["updatedAt"]),
-    client: client.data() ?? { lastSequence: 0, syncedUntil: now, refusals: [] },
+    client: client.data() ?? { lastSequence: 0, lastBatchId: null, syncedUntil: now, refusals: [] },
     isNewClient: !client.exists,
     customListCount: createsList ? await countCustomLists(firestore, transaction, userId) : 0,
     documents: new Map(

@@ -1,10 +1,10 @@
-import { getMutationPaths } from "@backrow/domain/mutations/plan";
+import { getMutationPaths, requiresTitle } from "@backrow/domain/mutations/plan";
 import { mutationSchema } from "@backrow/domain/mutations/schema";
-import { getListPath } from "@backrow/domain/paths";
+import { getListOwnerId, getListPath } from "@backrow/domain/paths";
 import { uniq } from "es-toolkit";
 import { applyBatch } from "./applyBatch.js";
 import { cleanUpList } from "./cleanUpList.js";
-import { readSyncState, readTitleSummaries } from "./readSyncState.js";
+import { readSyncState } from "./readSyncState.js";
 import { updateListSummaries, writeSyncState } from "./writeSyncState.js";
 
 /** Returns the document at path, or null when it is in a list of which the user is not a member. */
@@ -16,18 +16,27 @@ function getReadableDocument({ userId, documents }, path) {
   return documents.get(path);
 }
 
+/** Returns the ids of the user's own lists that mutations update or delete. */
+function getEditedListIds(mutations, userId) {
+  const listIds = mutations
+    .filter(({ type }) => type === "updateList" || type === "deleteList")
+    .map(({ listId }) => listId);
+  return uniq(listIds).filter((listId) => getListOwnerId(listId) === userId);
+}
+
 /**
  * Applies a batch of queued mutations exactly once. The response holds every document that the
  * batch concerns, after a replay too, so the app can drop the mutations without waiting for its
  * listeners. `version` orders those documents against a snapshot's updatedAt.
  */
-export async function syncMutations({ firestore, getNow }, { userId, input }) {
+export async function syncMutations({ firestore, catalog, getNow }, { userId, input }) {
   const now = getNow();
   const validMutations = input.mutations.filter(
     (mutation) => mutationSchema.safeParse(mutation).success,
   );
   const paths = uniq(validMutations.flatMap((mutation) => getMutationPaths(mutation, userId)));
-  const titles = await readTitleSummaries(firestore, validMutations);
+  const titleIds = validMutations.filter(requiresTitle).map(({ titleId }) => titleId);
+  const titles = await catalog.getTitles(titleIds);
 
   const finalState = await firestore.runTransaction(async (transaction) => {
     const initialState = await readSyncState(firestore, transaction, {
@@ -43,10 +52,7 @@ export async function syncMutations({ firestore, getNow }, { userId, input }) {
     return state;
   });
 
-  const listEdits = validMutations.filter(
-    ({ type }) => type === "updateList" || type === "deleteList",
-  );
-  for (const listId of uniq(listEdits.map((mutation) => mutation.listId))) {
+  for (const listId of getEditedListIds(validMutations, userId)) {
     await cleanUpList(firestore, listId, finalState.documents.get(getListPath(listId)));
   }
 

@@ -19,14 +19,12 @@ export async function updateListSummaries(firestore, transaction, { initialState
   await Promise.all(
     Object.entries(changesByListId).map(async ([listId, itemChanges]) => {
       const list = state.documents.get(getListPath(listId));
-      if (list) {
-        const summary = await computeListSummary(firestore, transaction, {
-          listId,
-          list,
-          itemChanges,
-        });
-        state.documents.set(getListPath(listId), { ...list, ...summary });
-      }
+      const summary = await computeListSummary(firestore, transaction, {
+        listId,
+        list,
+        itemChanges,
+      });
+      state.documents.set(getListPath(listId), { ...list, ...summary });
     }),
   );
 }

@@ -2,10 +2,10 @@ import { AppError } from "@backrow/domain/errors";
 import { computeVoteWinner, rankGameEntries } from "@backrow/domain/polls";
 import pLimit from "p-limit";
 import { getDocument, readDocument } from "../common/documents.js";
+import { drainQuery } from "../common/drainQuery.js";
 import { notifyUsers } from "../social/notify.js";
 import { assertParticipant, getPollReference } from "./pollDocuments.js";
 
-const DUE_POLL_PAGE_SIZE = 200;
 const CLOSE_CONCURRENCY = 10;
 
 async function readVoteWinner(transaction, pollReference, poll) {
@@ -75,12 +75,6 @@ export async function closeDuePolls(context) {
   const duePolls = context.firestore
     .collection("polls")
     .where("isResultSent", "==", false)
-    .where("closesAt", "<=", context.getNow())
-    .select()
-    .limit(DUE_POLL_PAGE_SIZE);
-  let page;
-  do {
-    page = await duePolls.get();
-    await Promise.all(page.docs.map(({ id }) => limitConcurrency(() => closePoll(context, id))));
-  } while (page.size === DUE_POLL_PAGE_SIZE);
+    .where("closesAt", "<=", context.getNow());
+  await drainQuery(duePolls, ({ id }) => limitConcurrency(() => closePoll(context, id)));
 }

@@ -1,8 +1,7 @@
 import { getDocument } from "../common/documents.js";
+import { drainQuery } from "../common/drainQuery.js";
 import { closePoll } from "./closePoll.js";
 import { omitParticipant } from "./membership.js";
-
-const PAGE_SIZE = 20;
 
 function getPollChanges(poll, userId, now) {
   const changes = omitParticipant(poll, userId);
@@ -46,12 +45,6 @@ async function removeUserFromPoll(context, pollReference, userId) {
 export async function removeUserFromPolls(context, userId) {
   const polls = context.firestore
     .collection("polls")
-    .where("participantIds", "array-contains", userId)
-    .select()
-    .limit(PAGE_SIZE);
-  let page;
-  do {
-    page = await polls.get();
-    await Promise.all(page.docs.map(({ ref }) => removeUserFromPoll(context, ref, userId)));
-  } while (page.size === PAGE_SIZE);
+    .where("participantIds", "array-contains", userId);
+  await drainQuery(polls, (pollReference) => removeUserFromPoll(context, pollReference, userId));
 }

@@ -1,7 +1,7 @@
 import { AppError } from "@backrow/domain/errors";
 import { getCommentPath } from "@backrow/domain/social";
 import { uniq, without } from "es-toolkit";
-import { GrpcStatus } from "firebase-admin/firestore";
+import { GrpcStatus, Timestamp } from "firebase-admin/firestore";
 import { deleteQueryResults, readDocument } from "../common/documents.js";
 import { notifyUsers } from "./notify.js";
 
@@ -70,7 +70,7 @@ export async function syncComment(context, { activityId, commentId }) {
  */
 export async function deleteEventComments({ firestore }, { activityId }) {
   const event = await firestore.doc(`activity/${activityId}`).get();
-  const cutoffTime = event.exists ? event.createTime : event.readTime;
+  const cutoffTime = event.exists ? Timestamp.fromMillis(event.get("at")) : event.readTime;
   await deleteQueryResults(event.ref.collection("comments").where("at", "<", cutoffTime));
 }
 

@@ -35,6 +35,9 @@ function createTriggers(context) {
           await fanOutEvent(context, { activityId, actorId: data.after.get("actorId") });
         } else {
           await retractEvent(context, { activityId });
+        }
+        // A deletion and a new event with the same id in one commit arrive as an update of `at`.
+        if (data.before.exists && data.before.get("at") !== data.after.get("at")) {
           await deleteEventComments(context, { activityId });
         }
       },

@@ -1,6 +1,6 @@
 import { getCollectionId, getListPath } from "@backrow/domain/paths";
 import { difference } from "es-toolkit";
-import { collection, query, where } from "firebase/firestore";
+import { collection, query, snapshotEqual, where } from "firebase/firestore";
 import { subscribeToServerSnapshots } from "../firestore";
 import { deleteListItems, getChildPathRange, storeServerDocuments } from "./documents";
 import { getVersionedDocument } from "./replication";
@@ -11,34 +11,36 @@ import { getVersionedDocument } from "./replication";
  * syncMutations response can store a new document before any snapshot contains it.
  */
 function mirrorQuery(database, { source, condition, parameters }, { onStored, onError }) {
-  let previousPaths = null;
+  let previousSnapshotsByPath = null;
 
-  async function storeSnapshot(connection, changedCollections, snapshot) {
-    const changedSnapshots = previousPaths
-      ? snapshot
-          .docChanges()
-          .filter(({ type }) => type !== "removed")
-          .map(({ doc }) => doc)
-      : snapshot.docs;
-    if (!previousPaths) {
-      const rows = await connection.getAllAsync(
-        `SELECT path FROM documents WHERE ${condition} AND server_data != 'null'`,
-        parameters,
-      );
-      previousPaths = rows.map((row) => row.path);
+  async function getPreviousPaths(connection) {
+    if (previousSnapshotsByPath) {
+      return [...previousSnapshotsByPath.keys()];
     }
-    const paths = snapshot.docs.map(({ ref }) => ref.path);
-    for (const path of difference(previousPaths, paths)) {
+    const rows = await connection.getAllAsync(
+      `SELECT path FROM documents WHERE ${condition} AND server_data != 'null'`,
+      parameters,
+    );
+    return rows.map((row) => row.path);
+  }
+
+  // docChanges() omits a change that first arrived in a cached snapshot, as on reconnection.
+  function hasChanged(documentSnapshot) {
+    const previousSnapshot = previousSnapshotsByPath?.get(documentSnapshot.ref.path);
+    return !previousSnapshot || !snapshotEqual(previousSnapshot, documentSnapshot);
+  }
+
+  async function storeSnapshot(connection, changedCollections, { docs }) {
+    const snapshotsByPath = new Map(docs.map((snapshot) => [snapshot.ref.path, snapshot]));
+    const previousPaths = await getPreviousPaths(connection);
+    for (const path of difference(previousPaths, [...snapshotsByPath.keys()])) {
       await connection.runAsync("UPDATE documents SET server_data = 'null' WHERE path = ?", [path]);
       await deleteListItems(connection, path);
       changedCollections.add(getCollectionId(path));
     }
-    await storeServerDocuments(
-      connection,
-      changedCollections,
-      changedSnapshots.map(getVersionedDocument),
-    );
-    previousPaths = paths;
+    const changedDocuments = docs.filter(hasChanged).map(getVersionedDocument);
+    await storeServerDocuments(connection, changedCollections, changedDocuments);
+    previousSnapshotsByPath = snapshotsByPath;
   }
 
   function handleSnapshot(snapshot) {

@@ -125,6 +125,13 @@ export function takeBatch(database, lastSequence) {
   });
 }
 
+/** Marks the sent mutations as unsent, so that takeBatch numbers them again. */
+export function clearSequences(database) {
+  return database.write((connection) =>
+    connection.runAsync("UPDATE outbox SET sequence = NULL WHERE sequence IS NOT NULL", []),
+  );
+}
+
 /** Replaces acknowledged mutations by the server's documents in one step, so nothing flickers. */
 export function acknowledgeBatch(database, { lastSequence, documents, version }) {
   return database.write(async (connection, changedCollections) => {

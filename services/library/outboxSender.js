@@ -1,14 +1,12 @@
-import { mutationSchema } from "@backrow/domain/mutations/schema";
+import { omit } from "es-toolkit";
 import { callFunction } from "../callFunction";
-import { acknowledgeBatch, takeBatch } from "./outbox";
+import { acknowledgeBatch, clearSequences, takeBatch } from "./outbox";
 
 const FIRST_RETRY_DELAY_MS = 500;
 const MAX_RETRY_DELAY_MS = 60_000;
 
-function buildRequestMutation(mutation) {
-  const { sequence, createdAt } = mutation;
-  return { ...mutationSchema.parse(mutation), sequence, createdAt };
-}
+/** The fields of a queued mutation that are not sent. */
+const LOCAL_FIELDS = ["id", "isUndoable", "title"];
 
 /**
  * Drains the outbox through syncMutations, one batch in flight, retrying with backoff. Call
@@ -26,6 +24,24 @@ export function createOutboxSender(
   let isFlushRequested = false;
   let isStopped = false;
 
+  async function requestSync(mutations, hasMore) {
+    try {
+      return await callFunction(firebase, "syncMutations", {
+        clientId,
+        batchId: mutations.at(-1)?.id ?? null,
+        mutations: mutations.map((mutation) => omit(mutation, LOCAL_FIELDS)),
+        hasMore,
+      });
+    } catch (error) {
+      // The server applied none of the batch, so the retry can number it from the server's sequence.
+      if (error.code === "sequence-mismatch" && !isStopped) {
+        lastSequence = null;
+        await clearSequences(database);
+      }
+      throw error;
+    }
+  }
+
   async function sendNextBatch() {
     const { mutations, hasMore, holdMs } = await takeBatch(database, lastSequence);
     if (isStopped) {
@@ -36,11 +52,7 @@ export function createOutboxSender(
       return;
     }
     onSend(mutations);
-    const response = await callFunction(firebase, "syncMutations", {
-      clientId,
-      mutations: mutations.map(buildRequestMutation),
-      hasMore,
-    });
+    const response = await requestSync(mutations, hasMore);
     if (isStopped) {
       return;
     }
@@ -53,13 +65,7 @@ export function createOutboxSender(
         .filter(({ sequence }) => sequence === mutation.sequence)
         .map(({ code, details }) => ({ mutation, code, details })),
     );
-    onAcknowledged({
-      mutationIds,
-      refusals,
-      lastSequence,
-      usage: response.usage,
-      taste: response.taste,
-    });
+    onAcknowledged({ mutationIds, refusals, usage: response.usage, taste: response.taste });
   }
 
   function scheduleRetry() {

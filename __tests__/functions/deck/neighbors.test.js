@@ -105,6 +105,14 @@ test.each([
   expect(likes).toHaveLength(expected);
 });
 
+test("concurrent calls share one copy of the neighbors", async () => {
+  const context = await createCatalogContext();
+
+  const [first, second] = await Promise.all([readNeighbors(context), readNeighbors(context)]);
+
+  expect(second).toBe(first);
+});
+
 test("stores the neighbors of more titles than one document holds", async () => {
   const context = await createContext();
   const titleIds = range(1200).map((index) => `omdb:tt${100_000_000_000 + index}`);

@@ -1,3 +1,4 @@
+import * as listCleanup from "../../../functions/library/cleanUpList";
 import { readAdminDocument } from "../../support";
 import {
   ALIEN_ID,
@@ -65,6 +66,14 @@ describe("creation", () => {
     expect(await applyMutations(user, [buildCreation(user, "a", name)])).toEqual(["invalid-input"]);
   });
 
+  test("replaces an unpaired surrogate in a name", async () => {
+    const user = await createServerUser();
+
+    await applyMutations(user, [buildCreation(user, "a", "🍿 Picks \ud83c")]);
+
+    expect((await readAdminDocument(`lists/${user.uid}_a`)).name).toBe("🍿 Picks \ufffd");
+  });
+
   test("refuses an id under another user's prefix", async () => {
     const user = await createServerUser();
 
@@ -100,6 +109,15 @@ describe("ownership", () => {
     expect(
       await applyMutations(stranger, [{ type: "addListItem", listId, titleId: ALIEN_ID }]),
     ).toEqual(["not-list-member"]);
+  });
+
+  test("a refused deletion starts no cleanup of the owner's list", async () => {
+    const { member, listId } = await createSharedList();
+    const cleanUpList = jest.spyOn(listCleanup, "cleanUpList");
+
+    await applyMutations(member, [{ type: "deleteList", listId }]);
+
+    expect(cleanUpList).not.toHaveBeenCalled();
   });
 
   test("deleting a list deletes its items", async () => {

@@ -1,4 +1,4 @@
-import { waitUntil } from "../../support";
+import { readAdminCollection, waitUntil } from "../../support";
 import { HEAT_ID, applyMutations, createCustomList } from "../../support/library.js";
 import { createSocialFixtures } from "../../support/social.js";
 
@@ -44,6 +44,17 @@ test("deleting an event removes the notifications of its comments", async () => 
   await deleteDocument(event.path);
 
   await waitUntil(async () => !(await hasCommentNotification()));
+});
+
+test("deleting a review and writing a new one in the same batch removes the comments", async () => {
+  const review = { type: "saveReview", titleId: HEAT_ID, stars: 4, text: "", hasSpoiler: false };
+  await applyMutations(actor, [review]);
+  const [{ id }] = await readAdminCollection("activity", { actorId: actor.uid, verb: "reviewed" });
+  await addComment({ id, path: `activity/${id}` }, follower);
+
+  await applyMutations(actor, [{ type: "deleteReview", titleId: HEAT_ID }, review]);
+
+  await waitUntil(async () => (await readAdminCollection(`activity/${id}/comments`)).length === 0);
 });
 
 test("a comment updates the count in the feed copy", async () => {

@@ -56,3 +56,24 @@ test("a library of more than one page is replicated whole", async () => {
 
   expect((await readSwipes()).map((swipe) => swipe.titleId).sort()).toEqual(titleIds.sort());
 });
+
+test("a rename made during an outage arrives although another list was deleted", async () => {
+  const user = await createTestUser();
+  const renamedListId = await createCustomList(user);
+  const deletedListId = await createCustomList(user);
+  const device = await createTestDevice({ user });
+  const readLocalLists = () => readLists(device.services.database, user.uid);
+  await waitUntil(async () => (await readLocalLists()).length === 5);
+  await device.setOnline(false);
+  await applyMutations(user, [
+    { type: "updateList", listId: renamedListId, name: "Space" },
+    { type: "deleteList", listId: deletedListId },
+  ]);
+
+  await device.setOnline(true);
+  const renamedList = await waitUntil(async () =>
+    (await readLocalLists()).find(({ name }) => name === "Space"),
+  );
+
+  expect(renamedList.id).toBe(renamedListId);
+});

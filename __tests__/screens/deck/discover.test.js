@@ -148,6 +148,7 @@ describe("the ad", () => {
   });
 
   test.each([
+    ["a free user's fifth swipe", { swipeCount: 4 }],
     ["a free user's eleventh swipe", { swipeCount: 10 }],
     ["a Pro user's tenth swipe", { swipeCount: 9, isPro: true }],
   ])("is absent after %s", async (_, fields) => {

@@ -1,9 +1,9 @@
 import { getTopItems } from "@backrow/domain/ranking";
 import { round } from "es-toolkit";
 
-export const MIN_SHARED_USER_COUNT = 3;
-export const MAX_NEIGHBOR_COUNT = 40;
-export const MAX_TITLE_COUNT = 10_000;
+const MIN_SHARED_USER_COUNT = 3;
+const MAX_NEIGHBOR_COUNT = 40;
+const MAX_TITLE_COUNT = 10_000;
 
 /** Returns the most liked titles as `{ titleId, userIndexes }`, most liked first. */
 function getLikedTitles(likedTitleIdsByUser) {

@@ -13,18 +13,24 @@ async function readShards(firestore) {
   return new Map(docs.flatMap((snapshot) => JSON.parse(snapshot.get("payload"))));
 }
 
-/** Returns the stored result of computeNeighbors. Each instance keeps it for an hour. */
-export async function readNeighbors(context) {
+/**
+ * Returns the stored result of computeNeighbors. Each instance keeps it for an hour, and concurrent
+ * calls share one read.
+ */
+export function readNeighbors(context) {
   const cached = cacheByContext.get(context);
   if (cached && context.getNow() < cached.expiresAt) {
-    return cached.neighborsByTitleId;
+    return cached.neighborsPromise;
   }
-  const neighborsByTitleId = await readShards(context.firestore);
+  const neighborsPromise = readShards(context.firestore).catch((error) => {
+    cacheByContext.delete(context);
+    throw error;
+  });
   cacheByContext.set(context, {
-    neighborsByTitleId,
+    neighborsPromise,
     expiresAt: context.getNow() + CACHE_DURATION_MS,
   });
-  return neighborsByTitleId;
+  return neighborsPromise;
 }
 
 /** Replaces the stored neighbors. Each shard is valid alone, so the writes need not be atomic. */

@@ -1,6 +1,6 @@
 import { AppError } from "../errors.js";
 import { buildList, buildListItem } from "../lists.js";
-import { getListId, getListItemPath, getListPath } from "../paths.js";
+import { getListItemPath, getListOwnerId, getListPath } from "../paths.js";
 
 function getListAsMember({ userId, documents }, listId) {
   const list = documents.get(getListPath(listId));
@@ -31,7 +31,7 @@ function removeMember(list, listId, memberId) {
 
 export function createList({ userId, documents }, { listId, name, visibility, createdAt }) {
   const path = getListPath(listId);
-  if (!listId.startsWith(getListId(userId, "")) || documents.get(path)) {
+  if (getListOwnerId(listId) !== userId || documents.get(path)) {
     throw new AppError(
       "invalid-input",
       `listId must be unused and start with "${userId}_", received "${listId}"`,

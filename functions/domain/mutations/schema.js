@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { randomIdSchema } from "../ids.js";
 import { listFieldsSchema, listIdSchema } from "../lists.js";
 import { reviewFieldsSchema } from "../reviews.js";
 import { SWIPE_ACTIONS } from "../taste.js";
@@ -48,7 +49,8 @@ export const mutationSchema = z.discriminatedUnion(
 
 /** Each mutation is validated separately, so an invalid one cannot block those queued behind it. */
 export const syncRequestSchema = z.object({
-  clientId: z.string().regex(/^[A-Za-z0-9-]{1,64}$/),
+  clientId: randomIdSchema,
+  batchId: randomIdSchema.nullable().default(null),
   mutations: z
     .array(z.looseObject({ sequence: z.int().positive(), createdAt: z.int() }))
     .max(MAX_SYNC_BATCH_SIZE),
