@@ -6,9 +6,15 @@ import { addCleanup } from "./cleanup.js";
 import { createTestPhone } from "./createTestPhone.js";
 import { waitUntil } from "./waitUntil.js";
 
+async function checkIsLoaded({ store, services }) {
+  const status = selectSessionStatus(store.getState());
+  if (status !== "ready") return status !== "loading";
+  return (await services.database.readRows("SELECT 1 FROM lists")).length > 0;
+}
+
 /**
  * Runs the app's store and services without React, signed in as user if one is given. Resolves
- * when the session has loaded. restart() replaces the returned object's `store` and `services`.
+ * when the session and its lists have loaded. restart() replaces `store` and `services`.
  */
 export async function createTestDevice({ user, ...serviceOverrides } = {}) {
   const phone = await createTestPhone({ user, serviceOverrides });
@@ -20,9 +26,7 @@ export async function createTestDevice({ user, ...serviceOverrides } = {}) {
     device.services = await phone.openServices();
     device.store = createStore(device.services);
     stopApp = device.store.dispatch(startApp());
-    await waitUntil(() => selectSessionStatus(device.store.getState()) !== "loading", {
-      intervalMs: 5,
-    });
+    await waitUntil(() => checkIsLoaded(device), { intervalMs: 5 });
   }
 
   async function stop() {
