@@ -15,6 +15,8 @@ export const durations = { fast: 110, sheet: 240, bar: 380 };
 
 export const MIN_TARGET_SIZE = 44;
 export const MAX_FONT_SCALE = 1.5;
+/** For text in a fixed width, which a larger scale would truncate or break within a word. */
+export const MAX_COMPACT_FONT_SCALE = 1.15;
 export const POSTER_ASPECT_RATIO = 2 / 3;
 export const TAB_BAR_HEIGHT = 60;
 export const DISABLED_OPACITY = 0.45;

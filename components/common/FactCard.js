@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import { createStyles, spacing } from "../../theme";
+import { MAX_COMPACT_FONT_SCALE, createStyles, spacing } from "../../theme";
 import { Card } from "./Card";
 import { IconTile } from "./IconTile";
 import { Text } from "./Text";
@@ -17,10 +17,21 @@ export function FactCard({ facts }) {
           style={[styles.fact, index > 0 && styles.divider]}
         >
           <IconTile icon={icon} color={color} size={30} style={styles.icon} />
-          <Text variant="bodyStrong" weight="extraBold" align="center">
+          <Text
+            variant="bodyStrong"
+            weight="extraBold"
+            align="center"
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          >
             {value}
           </Text>
-          <Text variant="caption" weight="medium" color="textSecondary" align="center">
+          <Text
+            variant="caption"
+            weight="medium"
+            color="textSecondary"
+            align="center"
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          >
             {label}
           </Text>
         </View>

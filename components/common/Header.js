@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { spacing } from "../../theme";
+import { MAX_COMPACT_FONT_SCALE, spacing } from "../../theme";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
 
@@ -22,6 +22,8 @@ export function Header({ title, subtitle, hasBackButton = false, onBack, actions
           <Text
             accessibilityRole="header"
             variant={hasBackButton ? "heading" : "title"}
+            // A tab's title is already large, and shares its row with up to three buttons.
+            maxFontSizeMultiplier={hasBackButton ? MAX_COMPACT_FONT_SCALE : 1}
             numberOfLines={1}
           >
             {title}

@@ -2,7 +2,7 @@ import { LinearGradient } from "expo-linear-gradient";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { createStyles, spacing, useTheme, withAlpha } from "../../theme";
+import { MAX_COMPACT_FONT_SCALE, createStyles, spacing, useTheme, withAlpha } from "../../theme";
 import { REASON_STYLES } from "../../theme/discover";
 import { formatRuntime } from "../../utils/format";
 import { Icon } from "../common/Icon";
@@ -39,7 +39,12 @@ export const CardFace = memo(function CardFace({ card }) {
       >
         <View style={styles.heading}>
           <View style={styles.names}>
-            <Text variant="title" color="onImage" numberOfLines={2}>
+            <Text
+              variant="title"
+              color="onImage"
+              numberOfLines={2}
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            >
               {card.name}
             </Text>
             {card.genres.length > 0 && (

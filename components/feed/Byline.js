@@ -20,7 +20,7 @@ export function Byline({ user, at }) {
     >
       <Avatar user={user} size={38} />
       <View style={styles.texts}>
-        <Text variant="bodyStrong" numberOfLines={1}>
+        <Text variant="bodyStrong" numberOfLines={2}>
           {user.displayName}
         </Text>
         <RelativeTime at={at} />

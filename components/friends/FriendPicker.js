@@ -26,6 +26,7 @@ function FriendOption({ user, isSelected, isDisabled, onPress }) {
       accessibilityLabel={user.displayName}
       aria-checked={isSelected}
       caption={user.displayName}
+      captionLineCount={2}
       disabled={isDisabled}
       onPress={onPress}
       style={styles.cell}

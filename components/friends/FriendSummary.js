@@ -6,6 +6,7 @@ import { useAccount } from "../../hooks/useAccount";
 import { AVATAR_FILLS, gradients, radius, spacing } from "../../theme";
 import { Avatar } from "../common/Avatar";
 import { Button } from "../common/Button";
+import { ButtonRow } from "../common/ButtonRow";
 import { Card } from "../common/Card";
 import { Poster } from "../common/Poster";
 import { Text } from "../common/Text";
@@ -45,27 +46,24 @@ export function FriendSummary({ user, coverTitles }) {
           {user.displayName}
         </Text>
         <FollowCounts userId={user.id} />
-        <View style={styles.actions}>
-          <View style={styles.action}>
-            {user.id === userId ? (
-              <Button
-                label={t("profile:edit.title")}
-                icon="create"
-                onPress={() => navigation.navigate("EditProfile")}
-              />
-            ) : (
-              <FollowButton user={user} size="regular" />
-            )}
-          </View>
-          <View style={styles.action}>
+        <ButtonRow style={styles.actions}>
+          {user.id === userId ? (
             <Button
-              label={t("profile.activity")}
-              icon="pulse"
-              variant="secondary"
-              onPress={() => navigation.push("UserActivity", { userId: user.id })}
+              label={t("profile:edit.title")}
+              icon="create"
+              onPress={() => navigation.navigate("EditProfile")}
             />
-          </View>
-        </View>
+          ) : (
+            <FollowButton user={user} size="regular" />
+          )}
+
+          <Button
+            label={t("profile.activity")}
+            icon="pulse"
+            variant="secondary"
+            onPress={() => navigation.push("UserActivity", { userId: user.id })}
+          />
+        </ButtonRow>
       </View>
     </Card>
   );
@@ -77,6 +75,5 @@ const styles = StyleSheet.create({
   posters: { flexDirection: "row", gap: 6, opacity: 0.45, transform: [{ rotate: "-6deg" }] },
   details: { alignItems: "center", gap: spacing.sm, padding: spacing.lg, paddingTop: 0 },
   avatar: { marginTop: -44 },
-  actions: { alignSelf: "stretch", flexDirection: "row", gap: spacing.sm, marginTop: spacing.sm },
-  action: { flex: 1 },
+  actions: { alignSelf: "stretch", marginTop: spacing.sm },
 });

@@ -41,9 +41,12 @@ export function GamePickCard({ poll, entry, isDisabled }) {
           <GamePosterArtwork kind="golden" width={POSTER_WIDTH} />
         )}
         <View style={styles.fill}>
-          <Text variant="overline" color="warning">
-            {t("pick.title")}
-          </Text>
+          <View style={styles.heading}>
+            <Text variant="overline" color="warning">
+              {t("pick.title")}
+            </Text>
+            {isLocked && <Pill icon="lock-closed" color="success" label={t("pick.locked")} />}
+          </View>
           <Text variant="section" numberOfLines={2}>
             {entry ? entry.title.name : t("pick.emptyTitle")}
           </Text>
@@ -51,7 +54,6 @@ export function GamePickCard({ poll, entry, isDisabled }) {
             {entry ? formatTitleMeta(entry.title) : t("pick.emptyMessage")}
           </Text>
         </View>
-        {isLocked && <Pill icon="lock-closed" color="success" label={t("pick.locked")} />}
       </View>
       {!entry && (
         <Button
@@ -94,6 +96,7 @@ export function GamePickCard({ poll, entry, isDisabled }) {
 const styles = StyleSheet.create({
   card: { gap: spacing.md, padding: spacing.md },
   pick: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  heading: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
   actions: { flexDirection: "row", gap: spacing.sm },
   fill: { flex: 1 },
 });

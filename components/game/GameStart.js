@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useIsOnline } from "../../hooks/useIsOnline";
-import { spacing } from "../../theme";
+import { MAX_COMPACT_FONT_SCALE, spacing } from "../../theme";
 import { POLL_MODE_STYLES } from "../../theme/polls";
 import { Button } from "../common/Button";
 import { FeatureCard } from "../common/FeatureCard";
@@ -19,7 +19,7 @@ function PickBanner({ title }) {
   return (
     <FeatureCard gradient={POLL_MODE_STYLES.game.gradient} style={styles.banner}>
       <View style={styles.bannerTexts}>
-        <Text variant="title" color="onFill">
+        <Text variant="title" color="onFill" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
           {t("rules.headline")}
         </Text>
         <Text color="onFill">{t("rules.playingFor", { name: title.name })}</Text>

@@ -9,6 +9,7 @@ import { useTitleStatus } from "../../hooks/useTitleStatus";
 import { playHaptic } from "../../services/haptics";
 import { spacing } from "../../theme";
 import { Button } from "../common/Button";
+import { ButtonRow } from "../common/ButtonRow";
 import { OptionRow } from "../common/OptionRow";
 import { Sheet } from "../common/Sheet";
 import { showErrorToast, showToast } from "../common/toast";
@@ -84,16 +85,10 @@ export function AddToListSheet({ title, isVisible, onClose }) {
         title={t("addToList")}
         subtitle={title?.name}
         footer={
-          <View style={styles.buttons}>
-            <Button
-              variant="secondary"
-              icon="add"
-              label={t("newList")}
-              onPress={requestNewList}
-              style={styles.button}
-            />
-            <Button label={t("common:done")} onPress={onClose} style={styles.button} />
-          </View>
+          <ButtonRow>
+            <Button variant="secondary" icon="add" label={t("newList")} onPress={requestNewList} />
+            <Button label={t("common:done")} onPress={onClose} />
+          </ButtonRow>
         }
       >
         {title && <ListOptions title={title} />}
@@ -111,6 +106,4 @@ export function AddToListSheet({ title, isVisible, onClose }) {
 
 const styles = StyleSheet.create({
   options: { gap: spacing.sm },
-  buttons: { flexDirection: "row", gap: spacing.sm },
-  button: { flex: 1 },
 });

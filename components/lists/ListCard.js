@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { LinearGradient } from "expo-linear-gradient";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { spacing, useColor, withAlpha } from "../../theme";
+import { View } from "react-native";
+import { createStyles, radius, spacing, useColor, withAlpha } from "../../theme";
 import { Card } from "../common/Card";
 import { Text } from "../common/Text";
 import { MemberAvatars } from "./MemberAvatars";
@@ -13,6 +13,7 @@ import { LIST_KIND_STYLES, getListColor } from "./listStyles";
 /** A list's cover, for a two-column grid or a rail. Opens the list. */
 export function ListCard({ list, style }) {
   const { t } = useTranslation("lists");
+  const styles = useStyles();
   const navigation = useNavigation();
   const color = useColor(getListColor(list));
   const titleCount = t("titleCount", { count: list.itemCount });
@@ -35,32 +36,37 @@ export function ListCard({ list, style }) {
           posterWidth={62}
           icon={LIST_KIND_STYLES[list.kind].icon}
         />
+        {list.memberIds.length > 1 && (
+          <View style={styles.members}>
+            <MemberAvatars memberIds={list.memberIds} size={22} />
+          </View>
+        )}
       </LinearGradient>
       <View style={styles.details}>
         <Text variant="bodyStrong" numberOfLines={1}>
           {list.name}
         </Text>
-        <View style={styles.countRow}>
-          <Text variant="small" color="textSecondary">
-            {titleCount}
-          </Text>
-          {list.memberIds.length > 1 && <MemberAvatars memberIds={list.memberIds} size={22} />}
-        </View>
+        <Text variant="small" color="textSecondary">
+          {titleCount}
+        </Text>
         <VisibilityPill visibility={list.visibility} />
       </View>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
   card: { padding: 0, overflow: "hidden" },
   cover: { height: 124, alignItems: "center", justifyContent: "center" },
-  details: { alignItems: "flex-start", gap: spacing.xs, padding: spacing.md },
-  countRow: {
-    alignSelf: "stretch",
-    minHeight: 26,
-    flexDirection: "row",
-    alignItems: "center",
-    justifyContent: "space-between",
+  members: {
+    position: "absolute",
+    right: 6,
+    bottom: 6,
+    minHeight: 30,
+    justifyContent: "center",
+    paddingHorizontal: spacing.xs,
+    borderRadius: radius.pill,
+    backgroundColor: colors.card,
   },
-});
+  details: { alignItems: "flex-start", gap: 6, padding: spacing.md, paddingRight: spacing.xs },
+}));

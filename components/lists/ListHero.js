@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { spacing } from "../../theme";
+import { MAX_COMPACT_FONT_SCALE, spacing } from "../../theme";
 import { Text } from "../common/Text";
 import { PosterFan } from "../common/PosterFan";
 import { VisibilityPill } from "./VisibilityPill";
@@ -17,6 +17,7 @@ export function ListHero({ list, children }) {
         <Text
           accessibilityRole="header"
           variant={list.name.length > MAX_LARGE_NAME_LENGTH ? "heading" : "title"}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         >
           {list.name}
         </Text>

@@ -5,6 +5,7 @@ import { useDisclosure } from "../../hooks/useDisclosure";
 import { useMemberList } from "../../hooks/useMemberList";
 import { spacing } from "../../theme";
 import { Button } from "../common/Button";
+import { ButtonRow } from "../common/ButtonRow";
 import { EmptyState } from "../common/EmptyState";
 import { IconButton } from "../common/IconButton";
 import { OfflineBar } from "../common/OfflineBar";
@@ -57,19 +58,10 @@ export function MemberListView({ list }) {
       <ListHero list={list} />
       {list.visibility === "collaborative" && <MembersBar list={list} />}
       {hasTitles && (
-        <View style={styles.buttons}>
-          <Button
-            icon="add"
-            label={t("detail.addTitles")}
-            onPress={titlePicker.open}
-            style={styles.button}
-          />
-          <RandomPickButton
-            getShuffledTitles={getShuffledTitles}
-            isDisabled={items.length === 0}
-            style={styles.button}
-          />
-        </View>
+        <ButtonRow>
+          <Button icon="add" label={t("detail.addTitles")} onPress={titlePicker.open} />
+          <RandomPickButton getShuffledTitles={getShuffledTitles} isDisabled={items.length === 0} />
+        </ButtonRow>
       )}
     </>
   );
@@ -136,6 +128,4 @@ export function MemberListView({ list }) {
 
 const styles = StyleSheet.create({
   controls: { gap: spacing.md },
-  buttons: { flexDirection: "row", gap: spacing.sm },
-  button: { flex: 1 },
 });

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import Animated, { FadeInDown } from "react-native-reanimated";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useDeferredAction } from "../../hooks/useDeferredAction";
@@ -10,13 +10,14 @@ import { playHaptic } from "../../services/haptics";
 import { durations, spacing } from "../../theme";
 import { formatTitleMeta } from "../../utils/format";
 import { Button } from "../common/Button";
+import { ButtonRow } from "../common/ButtonRow";
 import { Poster } from "../common/Poster";
 import { Sheet } from "../common/Sheet";
 import { Text } from "../common/Text";
 import { showErrorToast } from "../common/toast";
 
 /** Steps through a shuffled order, so "Pick again" repeats no title before it has shown the others. */
-export function RandomPickButton({ getShuffledTitles, isDisabled, style }) {
+export function RandomPickButton({ getShuffledTitles, isDisabled }) {
   const { t } = useTranslation("lists");
   const navigation = useNavigation();
   const sheet = useDisclosure();
@@ -47,7 +48,6 @@ export function RandomPickButton({ getShuffledTitles, isDisabled, style }) {
         label={t("random.open")}
         isDisabled={isDisabled}
         onPress={() => openSheet().catch(showErrorToast)}
-        style={style}
       />
       <Sheet
         isVisible={sheet.isVisible}
@@ -56,17 +56,16 @@ export function RandomPickButton({ getShuffledTitles, isDisabled, style }) {
         icon="dice"
         title={t("random.title")}
         footer={
-          <View style={styles.buttons}>
+          <ButtonRow>
             <Button
               variant="secondary"
               icon="shuffle"
               label={t("random.again")}
               isDisabled={nextTitles.length === 0}
               onPress={pickAgain}
-              style={styles.button}
             />
-            <Button label={t("detail.viewDetails")} onPress={openTitle} style={styles.button} />
-          </View>
+            <Button label={t("detail.viewDetails")} onPress={openTitle} />
+          </ButtonRow>
         }
       >
         {title && (
@@ -93,6 +92,4 @@ export function RandomPickButton({ getShuffledTitles, isDisabled, style }) {
 const styles = StyleSheet.create({
   pick: { alignItems: "center", gap: spacing.xs },
   poster: { marginBottom: spacing.md },
-  buttons: { flexDirection: "row", gap: spacing.sm },
-  button: { flex: 1 },
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { useDisclosure } from "../../hooks/useDisclosure";
 import { spacing } from "../../theme";
 import { Button } from "../common/Button";
+import { ButtonRow } from "../common/ButtonRow";
 import { Field } from "../common/Field";
 import { SkeletonRows } from "../common/Skeleton";
 import { showToast } from "../common/toast";
@@ -61,23 +62,21 @@ export function CandidatesField({ candidates, onChange, hasError, isSuggesting, 
           />
         ))}
         {isSuggesting && !hasSuggestions && <SkeletonRows count={3} />}
-        <View style={styles.sources}>
+        <ButtonRow>
           <Button
             variant="secondary"
             icon="search"
             label={t("candidates.search")}
             accessibilityLabel={t("candidates.searchLabel")}
             onPress={searchSheet.open}
-            style={styles.source}
           />
           <Button
             variant="secondary"
             icon="albums-outline"
             label={t("candidates.fromList")}
             onPress={listSheet.open}
-            style={styles.source}
           />
-        </View>
+        </ButtonRow>
       </View>
       <TitlePickerSheet
         isVisible={searchSheet.isVisible}
@@ -102,6 +101,4 @@ export function CandidatesField({ candidates, onChange, hasError, isSuggesting, 
 
 const styles = StyleSheet.create({
   rows: { gap: spacing.sm },
-  sources: { flexDirection: "row", gap: spacing.sm },
-  source: { flex: 1 },
 });

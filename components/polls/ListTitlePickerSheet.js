@@ -1,22 +1,20 @@
 import { getListId } from "@backrow/domain/paths";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet } from "react-native";
 import { useAccount } from "../../hooks/useAccount";
 import { useListItems } from "../../hooks/useListItems";
 import { useLists } from "../../hooks/useLists";
-import { createStyles, radius, spacing, withAlpha } from "../../theme";
 import { Chip } from "../common/Chip";
 import { ChipGroup } from "../common/ChipGroup";
 import { EmptyState } from "../common/EmptyState";
-import { Icon } from "../common/Icon";
 import { PosterTile } from "../common/PosterTile";
 import { Sheet } from "../common/Sheet";
 import { VirtualList } from "../common/VirtualList";
+import { SelectionMark } from "../search/SelectionMark";
 
 function ListTitleGrid({ listId, selectedTitleIds, onSelect }) {
   const { t } = useTranslation("polls");
-  const styles = useStyles();
   const { items, isLoading, loadMore } = useListItems(listId);
 
   function renderItem({ item: { title } }) {
@@ -27,11 +25,7 @@ function ListTitleGrid({ listId, selectedTitleIds, onSelect }) {
         accessibilityRole="checkbox"
         aria-checked={isSelected}
         onPress={() => onSelect(title)}
-        overlay={
-          <View style={[styles.checkbox, isSelected && styles.selectedCheckbox]}>
-            <Icon name={isSelected ? "checkmark" : "add"} size={16} color="onFill" />
-          </View>
-        }
+        overlay={<SelectionMark isSelected={isSelected} />}
       />
     );
   }
@@ -56,7 +50,6 @@ function ListTitleGrid({ listId, selectedTitleIds, onSelect }) {
 }
 
 function ListBrowser(gridProps) {
-  const styles = useStyles();
   const { userId } = useAccount();
   const { lists } = useLists();
   const [listId, setListId] = useState(getListId(userId, "want"));
@@ -94,15 +87,6 @@ export function ListTitlePickerSheet({ selectedTitleIds, onSelect, ...sheetProps
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   lists: { marginHorizontal: 0 },
-  checkbox: {
-    alignSelf: "flex-end",
-    padding: spacing.xs,
-    borderRadius: radius.pill,
-    borderWidth: 2,
-    borderColor: colors.onImage,
-    backgroundColor: withAlpha(colors.imageScrim, 0.55),
-  },
-  selectedCheckbox: { backgroundColor: colors.accentFill },
-}));
+});

@@ -46,7 +46,7 @@ function PollCardLayout({ poll, titles, time, status }) {
         <Text variant="bodyStrong" weight="bold" numberOfLines={2}>
           {formatQuestion(poll)}
         </Text>
-        <View style={styles.row}>
+        <View style={[styles.row, styles.footer]}>
           <View style={styles.status}>{status && <Pill {...status} />}</View>
           {poll.state === "open" && (
             <AvatarStack users={poll.participants} size={20} maxCount={3} />
@@ -112,5 +112,6 @@ const styles = StyleSheet.create({
   body: { flex: 1, gap: 6 },
   row: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
   mode: { flex: 1 },
-  status: { flex: 1, alignItems: "flex-start" },
+  footer: { flexWrap: "wrap" },
+  status: { flexGrow: 1, maxWidth: "100%", alignItems: "flex-start" },
 });

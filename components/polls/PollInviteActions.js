@@ -1,11 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 import { useDeferredAction } from "../../hooks/useDeferredAction";
 import { useDisclosure } from "../../hooks/useDisclosure";
 import { usePollInvite } from "../../hooks/usePollInvite";
-import { spacing } from "../../theme";
 import { Button } from "../common/Button";
+import { ButtonRow } from "../common/ButtonRow";
 import { ConfirmSheet } from "../common/ConfirmSheet";
 import { showErrorToast } from "../common/toast";
 
@@ -23,20 +22,20 @@ export function PollInviteActions({ poll }) {
   }
 
   return (
-    <View style={styles.actions}>
-      <Button
-        variant="secondary"
-        label={t("detail.decline")}
-        isDisabled={isResponding}
-        onPress={sheet.open}
-        style={styles.action}
-      />
-      <Button
-        label={t("detail.join")}
-        isLoading={isResponding}
-        onPress={() => joinPoll().catch(showErrorToast)}
-        style={styles.action}
-      />
+    <>
+      <ButtonRow>
+        <Button
+          variant="secondary"
+          label={t("detail.decline")}
+          isDisabled={isResponding}
+          onPress={sheet.open}
+        />
+        <Button
+          label={t("detail.join")}
+          isLoading={isResponding}
+          onPress={() => joinPoll().catch(showErrorToast)}
+        />
+      </ButtonRow>
       <ConfirmSheet
         isVisible={sheet.isVisible}
         onClose={sheet.close}
@@ -47,11 +46,6 @@ export function PollInviteActions({ poll }) {
         message={t("detail.declineMessage")}
         confirmLabel={t("detail.declineConfirm")}
       />
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: "row", gap: spacing.sm },
-  action: { flex: 1 },
-});

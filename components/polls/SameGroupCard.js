@@ -33,7 +33,7 @@ export function SameGroupCard({ poll }) {
           variant="small"
           weight="semiBold"
           color="onFill"
-          numberOfLines={1}
+          numberOfLines={2}
           style={styles.names}
         >
           {formatNames(friends)}

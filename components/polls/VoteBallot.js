@@ -17,7 +17,13 @@ export function VoteBallot({ poll, votes, isDisabled }) {
   // An invitee's vote reaches the listener only after they have joined.
   const [pendingTitleId, setPendingTitleId] = useState(null);
   const ownVote = findResponse(votes, userId);
-  const hint = poll.memberIds.includes(userId) ? t("votes.castHint") : t("votes.joinHint");
+
+  function getHeading() {
+    if (isDisabled) return { title: t("votes.soFar") };
+    if (ownVote) return { title: t("votes.done"), subtitle: t("votes.doneHint") };
+    const isMember = poll.memberIds.includes(userId);
+    return { title: t("votes.cast"), subtitle: t(isMember ? "votes.castHint" : "votes.joinHint") };
+  }
 
   async function castVote(titleId) {
     playHaptic("impact");
@@ -30,10 +36,7 @@ export function VoteBallot({ poll, votes, isDisabled }) {
 
   return (
     <>
-      <SectionHeader
-        title={ownVote ? t("votes.done") : t("votes.cast")}
-        subtitle={ownVote ? t("votes.doneHint") : hint}
-      />
+      <SectionHeader {...getHeading()} />
       <VoteTally
         poll={poll}
         votes={votes}

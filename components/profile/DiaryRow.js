@@ -51,7 +51,7 @@ export function DiaryRow({ entry, onEdit }) {
           <Text variant="bodyStrong" numberOfLines={2}>
             {title.name}
           </Text>
-          <Text variant="caption" weight="medium" color="textSecondary" numberOfLines={1}>
+          <Text variant="caption" weight="medium" color="textSecondary">
             {formatTitleMeta(title)}
           </Text>
           <View style={styles.marks}>

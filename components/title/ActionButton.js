@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { getTint, radius, useColor } from "../../theme";
+import { MAX_COMPACT_FONT_SCALE, getTint, radius, useColor } from "../../theme";
 import { Icon } from "../common/Icon";
 import { PressableScale } from "../common/PressableScale";
 import { Text } from "../common/Text";
@@ -23,7 +23,12 @@ export function ActionButton({ icon, color, label, isActive, ...pressableProps }
           color={isActive ? "card" : color}
         />
       </View>
-      <Text variant="caption" color={isActive ? "text" : "textSecondary"} align="center">
+      <Text
+        variant="caption"
+        color={isActive ? "text" : "textSecondary"}
+        align="center"
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      >
         {label}
       </Text>
     </PressableScale>

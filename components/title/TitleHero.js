@@ -1,7 +1,15 @@
 import { LinearGradient } from "expo-linear-gradient";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { GENRE_STYLES, radius, shadows, spacing, useColor, withAlpha } from "../../theme";
+import {
+  GENRE_STYLES,
+  MAX_COMPACT_FONT_SCALE,
+  radius,
+  shadows,
+  spacing,
+  useColor,
+  withAlpha,
+} from "../../theme";
 import { formatTitleMeta } from "../../utils/format";
 import { Pill } from "../common/Pill";
 import { Poster } from "../common/Poster";
@@ -43,6 +51,7 @@ export function TitleHero({ title }) {
           <Text
             accessibilityRole="header"
             variant={title.name.length > MAX_LARGE_NAME_LENGTH ? "heading" : "title"}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
           >
             {title.name}
           </Text>

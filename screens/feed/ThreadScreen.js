@@ -42,7 +42,10 @@ export function ThreadScreen({ navigation, route }) {
       return error ? (
         <ErrorState error={error} onRetry={refetch} />
       ) : (
-        <SkeletonRows variant="card" count={1} />
+        <>
+          <SkeletonRows variant="card" count={1} />
+          <SkeletonRows variant="user" count={3} />
+        </>
       );
     }
     return (
@@ -58,7 +61,7 @@ export function ThreadScreen({ navigation, route }) {
 
   if (!event || blockedIds.includes(event.actorId)) {
     return (
-      <Screen header={<Header hasBackButton title={t("thread.title")} />}>
+      <Screen isScrollable header={<Header hasBackButton title={t("thread.title")} />}>
         {renderPlaceholder()}
       </Screen>
     );

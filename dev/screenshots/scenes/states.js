@@ -52,6 +52,8 @@ export const scenes = {
 
       await page.goto("/title/omdb:tt2543164");
       await waitForText("Try again");
+      await waitForText("Your viewings");
+      await waitForText("Theo Marsh");
       await scrollToText(page, "More like this");
       await capture("title-section-error");
     },
