@@ -36,7 +36,7 @@ test("acceptance 1: Undo removes the title from Want to Watch", async () => {
   await pressControl(app, "Lists", "tab");
   await waitForSync(app);
 
-  expect(await app.findByRole("button", { name: "Want to Watch" })).toHaveTextContent(/0 titles/);
+  expect(await app.findByRole("button", { name: "Want to Watch" })).toHaveTextContent(/Empty/);
   expect(await readListTitleIds(getListId(user.uid, "want"))).toEqual([]);
 });
 
