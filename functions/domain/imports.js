@@ -4,7 +4,7 @@ import { titleIdSchema } from "./titles.js";
 
 export const MAX_IMPORT_BYTE_COUNT = 5 * 1024 * 1024;
 export const MAX_IMPORT_ROW_COUNT = 250_000;
-export const MAX_CORRECTION_COUNT = 5000;
+const MAX_CORRECTION_COUNT = 5000;
 export const MAX_ANSWER_LENGTH = 100;
 
 /** The longest that one import or export function runs. */

@@ -129,7 +129,7 @@ const SPREADSHEET = {
   ],
 };
 
-export const FORMATS = [
+const FORMATS = [
   {
     id: "backrow",
     signature: ["title", "imdbid", "loggeddate", "status"],
