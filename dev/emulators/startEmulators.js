@@ -21,7 +21,7 @@ const LOAD_FAILURE_PATTERN = /Failed to load function definition/;
 const REPORTED_PATTERN = /^[⚠>]/;
 const ROUTINE_PATTERN =
   /"severity":"(DEBUG|INFO)"|Debugger listening|nodejs\.org|SIGINT|Java version|"node" version|Env variable override/;
-const JAVA_OPTIONS = "-Xmx2g -XX:+UseSerialGC";
+const JAVA_OPTIONS = "-Xmx2g -XX:+UseParallelGC";
 
 async function assertPrerequisites(ports) {
   assertExecutableExists("java", "Install Java 17 or later for the Firestore emulator.");
