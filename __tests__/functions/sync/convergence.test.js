@@ -1,6 +1,6 @@
 import { SWIPE_ACTIONS, createGenreWeights, updateGenreWeights } from "@backrow/domain/taste";
 import { isEqual, sumBy } from "es-toolkit";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { selectGenreWeights } from "../../../store/accountSelectors";
 import {
   addListItem,
