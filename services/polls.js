@@ -1,17 +1,15 @@
 import { AppError } from "@backrow/domain/errors";
-import { collection, doc, limit, orderBy, query, setDoc, where } from "firebase/firestore";
+import { collection, doc, orderBy, query, setDoc, where } from "firebase/firestore";
 import { subscribeToDocument, subscribeToDocuments } from "./firestore";
 
 /** Open polls come soonest to close first, and closed polls most recently closed first. */
-export function subscribeToPolls({ firestore }, { userId, state, count }, onData, onError) {
-  const polls = query(
+export function createPollsQuery({ firestore }, { userId, state }) {
+  return query(
     collection(firestore, "polls"),
     where("participantIds", "array-contains", userId),
     where("state", "==", state),
     orderBy("closesAt", state === "open" ? "asc" : "desc"),
-    limit(count),
   );
-  return subscribeToDocuments(polls, onData, onError);
 }
 
 export function subscribeToPoll({ firestore }, pollId, onData, onError) {

@@ -1,20 +1,20 @@
 import { readSavedScore, startAttempt, writeSavedScore } from "../services/gameAttempts";
 import {
+  createPollsQuery,
   saveVote,
   subscribeToPoll,
-  subscribeToPolls,
   subscribeToResponses,
 } from "../services/polls";
 import { api } from "./api";
 import { createCallableQuery } from "./callableQuery";
 import { createLiveQuery } from "./liveQuery";
+import { createPagedQuery } from "./pagedQuery";
 
 export const pollsApi = api.injectEndpoints({
   endpoints: (build) => ({
     getPolls: build.query(
-      createLiveQuery({
-        subscribe: ({ firebase, userId }, { state, count }, onData, onError) =>
-          subscribeToPolls(firebase, { userId, state, count }, onData, onError),
+      createPagedQuery({
+        createQuery: ({ firebase, userId }, state) => createPollsQuery(firebase, { userId, state }),
       }),
     ),
     getPoll: build.query(

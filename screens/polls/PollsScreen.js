@@ -13,8 +13,9 @@ import { VirtualList } from "../../components/common/VirtualList";
 import { PollCard } from "../../components/polls/PollCard";
 import { SameGroupCard } from "../../components/polls/SameGroupCard";
 import { useIsOnline } from "../../hooks/useIsOnline";
-import { usePolls } from "../../hooks/usePolls";
+import { usePages } from "../../hooks/usePages";
 import { useQuota } from "../../hooks/useQuota";
+import { useGetPollsQuery } from "../../store/pollsApi";
 import { spacing } from "../../theme";
 
 const EMPTY_ICONS = {
@@ -28,12 +29,15 @@ export function PollsScreen({ navigation }) {
   const { remainingCount } = useQuota("polls");
   const isOnline = useIsOnline();
   const [state, setState] = useState("open");
-  const pages = { open: usePolls("open"), closed: usePolls("closed") };
-  const page = pages[state];
-  const isEmptyOffline = !isOnline && page.polls.length === 0;
+  const pages = {
+    open: usePages(useGetPollsQuery("open")),
+    closed: usePages(useGetPollsQuery("closed")),
+  };
+  const { rows: polls, listProps } = pages[state];
+  const isEmptyOffline = !isOnline && polls.length === 0;
   const emptyKind = isEmptyOffline ? "offline" : state;
   const latestPoll = maxBy(
-    [...pages.open.polls, ...pages.closed.polls].filter((poll) => poll.participants.length > 1),
+    [...pages.open.rows, ...pages.closed.rows].filter((poll) => poll.participants.length > 1),
     (poll) => poll.createdAt,
   );
   const subtitle = Number.isFinite(remainingCount)
@@ -53,14 +57,11 @@ export function PollsScreen({ navigation }) {
       }
     >
       <VirtualList
-        data={page.polls}
+        {...listProps}
+        data={polls}
         keyExtractor={(poll) => poll.id}
         renderItem={({ item }) => <PollCard poll={item} />}
-        isLoading={page.isLoading}
-        isLoadingMore={page.isLoadingMore}
-        error={isEmptyOffline ? undefined : page.error}
-        onRetry={page.refetch}
-        onEndReached={page.loadMore}
+        error={isEmptyOffline ? undefined : listProps.error}
         skeleton={<SkeletonRows variant="card" count={3} />}
         header={
           <View style={styles.header}>
