@@ -2,6 +2,7 @@ import { MAX_QUESTION_LENGTH } from "@backrow/domain/polls";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 import { useDisclosure } from "../../hooks/useDisclosure";
 import { useIsOnline } from "../../hooks/useIsOnline";
@@ -67,6 +68,7 @@ export function PollForm({ header, initialTitle, initialInvitees }) {
   return (
     <Screen
       isScrollable
+      style={form.isSubmitting && styles.submitting}
       header={header}
       footer={
         <>
@@ -128,3 +130,8 @@ export function PollForm({ header, initialTitle, initialInvitees }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // The response can open UpgradeSheet, which iOS does not present while another sheet is open.
+  submitting: { pointerEvents: "none" },
+});

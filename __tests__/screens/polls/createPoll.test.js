@@ -1,5 +1,5 @@
 import { getListId } from "@backrow/domain/paths";
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { createTestUser, readAdminCollection } from "../../support";
 import { ALIEN_ID, HEAT_ID, applyMutations, createServerUser } from "../../support/library";
 import { addFollowers, createVotePoll } from "../../support/polls";
@@ -105,6 +105,20 @@ test("creates one poll when the first response is lost", async () => {
 
   await app.findByText("Leaderboard");
   expect(await readOpenPolls()).toHaveLength(1);
+});
+
+test("opens no other sheet while the poll is being sent", async () => {
+  const app = await openFormAndInvite();
+  await press(app, "Game", "radio");
+  await waitFor(() => expect(app.queryByRole("button", { name: "Done" })).toBeNull());
+  app.setFaults("createPoll", ["dropRequest"]);
+  const inviteeField = app.getByRole("button", { name: "Who's watching" });
+
+  fireEvent.press(app.getByRole("button", { name: "Send poll" }));
+  fireEvent.press(inviteeField);
+
+  await screen.findByText("Needs connection");
+  expect(app.queryByRole("button", { name: "Done" })).toBeNull();
 });
 
 test("shows the upgrade prompt after two polls in a week", async () => {
