@@ -34,7 +34,7 @@ export function TitleHero({ title }) {
           borderRadius={0}
           blurRadius={8}
           hasCaption={false}
-          style={StyleSheet.absoluteFill}
+          style={[StyleSheet.absoluteFill, styles.backdropPoster]}
         />
         {/* The first stop keeps the status bar readable, and the last two the name. */}
         <LinearGradient
@@ -74,6 +74,8 @@ const styles = StyleSheet.create({
   hero: { gap: spacing.md, padding: spacing.gutter },
   identity: { flexDirection: "row", gap: 14 },
   backdrop: { position: "absolute", top: 0, left: 0, right: 0, overflow: "hidden" },
+  // An edge shared with the gradient shows as a line at fractional pixel densities.
+  backdropPoster: { bottom: 2 },
   posterShadow: {
     alignSelf: "flex-start",
     borderRadius: radius.poster,
