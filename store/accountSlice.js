@@ -36,6 +36,9 @@ export const accountSlice = createSlice({
     accountLoadFailed(state, { payload: error }) {
       state.loadError = error;
     },
+    accountLoadRetried(state) {
+      state.loadError = null;
+    },
   },
   extraReducers: (builder) =>
     builder
@@ -75,7 +78,8 @@ export const accountSlice = createSlice({
   },
 });
 
-export const { accountDocumentsReceived, accountLoadFailed } = accountSlice.actions;
+export const { accountDocumentsReceived, accountLoadFailed, accountLoadRetried } =
+  accountSlice.actions;
 export const {
   selectAccountDocuments,
   selectAccountLoadError,

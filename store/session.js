@@ -1,8 +1,9 @@
+import { addListener } from "@reduxjs/toolkit";
 import { endAuthSession, subscribeToUserId } from "../services/account";
 import { claimLocalData, clearLocalData, readCachedValue, readLocalOwner } from "../services/cache";
 import { serializeError } from "../services/errors";
 import { readOutbox } from "../services/library/outbox";
-import { accountLoadFailed } from "./accountSlice";
+import { accountLoadFailed, accountLoadRetried } from "./accountSlice";
 import { sessionEnded, sessionStarted } from "./actions";
 import { api } from "./api";
 import { unregisterPushToken } from "./push";
@@ -76,6 +77,17 @@ export function startSessions() {
       }
     }
 
+    // Once the local data has loaded, startSync handles a retry.
+    function retryLocalLoad() {
+      if (currentUserId && !stopSync) {
+        stopSession();
+        startSession(currentUserId).catch(handleError);
+      }
+    }
+
+    const removeRetryListener = dispatch(
+      addListener({ actionCreator: accountLoadRetried, effect: retryLocalLoad }),
+    );
     // Auth reports a stored user only after a request, which takes up to 60 s on a weak connection.
     const restoreTimer = setTimeout(
       () => resumeLocalOwner().catch(handleError),
@@ -87,6 +99,7 @@ export function startSessions() {
     });
     return () => {
       clearTimeout(restoreTimer);
+      removeRetryListener();
       unsubscribe();
       stopSession();
     };

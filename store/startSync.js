@@ -9,6 +9,7 @@ import { accountApi } from "./accountApi";
 import {
   accountDocumentsReceived,
   accountLoadFailed,
+  accountLoadRetried,
   selectAccountDocuments,
   selectClientId,
   selectSessionStatus,
@@ -65,9 +66,10 @@ function startDownload(dispatch, getState, services) {
     stopFunctions = [];
   }
 
-  const removeBacklogListener = dispatch(
+  const removeRestartListener = dispatch(
     addListener({
-      predicate: (_, state, previousState) =>
+      predicate: (action, state, previousState) =>
+        accountLoadRetried.match(action) ||
         selectHasBacklog(state) !== selectHasBacklog(previousState),
       effect() {
         stopListeners();
@@ -77,7 +79,7 @@ function startDownload(dispatch, getState, services) {
   );
   startListeners();
   return () => {
-    removeBacklogListener();
+    removeRestartListener();
     stopListeners();
   };
 }

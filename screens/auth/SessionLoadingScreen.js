@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
-import { useSelector } from "react-redux";
+import { useDispatch, useSelector } from "react-redux";
 import { Wordmark } from "../../components/auth/Wordmark";
 import { Button } from "../../components/common/Button";
 import { ErrorState } from "../../components/common/ErrorState";
@@ -8,7 +8,7 @@ import { Screen } from "../../components/common/Screen";
 import { Text } from "../../components/common/Text";
 import { useIsOnline } from "../../hooks/useIsOnline";
 import { useSignOut } from "../../hooks/useSignOut";
-import { selectAccountLoadError } from "../../store/accountSlice";
+import { accountLoadRetried, selectAccountLoadError } from "../../store/accountSlice";
 import { OFFLINE_ERROR } from "../../store/api";
 import { spacing, useTheme } from "../../theme";
 
@@ -16,6 +16,7 @@ import { spacing, useTheme } from "../../theme";
 export function SessionLoadingScreen() {
   const { t } = useTranslation("auth");
   const { colors } = useTheme();
+  const dispatch = useDispatch();
   const signOut = useSignOut();
   const loadError = useSelector(selectAccountLoadError);
   const error = useIsOnline() ? loadError : OFFLINE_ERROR;
@@ -23,7 +24,7 @@ export function SessionLoadingScreen() {
   return (
     <Screen isScrollable>
       {error ? (
-        <ErrorState error={error} />
+        <ErrorState error={error} onRetry={() => dispatch(accountLoadRetried())} />
       ) : (
         <View style={styles.progress}>
           <Wordmark />

@@ -1,4 +1,4 @@
-import { Mutex, once } from "es-toolkit";
+import { Mutex } from "es-toolkit";
 import { MIGRATIONS } from "./migrations";
 
 async function migrateSchema(connection) {
@@ -14,18 +14,21 @@ async function migrateSchema(connection) {
 export function createDatabase(openConnection) {
   const mutex = new Mutex();
   const listeners = new Set();
-  const getConnection = once(async () => {
+  let migratedConnection = null;
+
+  async function openMigratedConnection() {
     const connection = await openConnection();
     await connection.execAsync("PRAGMA journal_mode = WAL");
     await migrateSchema(connection);
     return connection;
-  });
+  }
 
   // withTransactionAsync includes any statement issued while it is open, so access is serialized.
   async function runExclusively(operation) {
     await mutex.acquire();
     try {
-      return await operation(await getConnection());
+      migratedConnection ??= await openMigratedConnection();
+      return await operation(migratedConnection);
     } finally {
       mutex.release();
     }
