@@ -21,7 +21,7 @@ function createProject(displayName, directories, transformedPackages) {
     roots,
     testMatch: directories.map((directory) => `<rootDir>/__tests__/${directory}/**/*.test.js`),
     transformIgnorePatterns: [`/node_modules/(?!${transformedPackages.join("|")})`],
-    setupFilesAfterEnv: [`${SUPPORT_DIRECTORY}/setup.js`, `${SUPPORT_DIRECTORY}/networkSetup.js`],
+    setupFilesAfterEnv: [`${SUPPORT_DIRECTORY}/setup.js`],
   };
 }
 
@@ -33,7 +33,6 @@ function createNodeProject(directory) {
   ];
   return {
     ...createProject(directory, [directory], ESM_PACKAGES),
-    resolver: `${SUPPORT_DIRECTORY}/resolver.js`,
     transform: { "\\.js$": ["babel-jest", { configFile: false, plugins }] },
   };
 }

@@ -7,6 +7,7 @@ import { connectEmulators } from "../../dev/emulators/connectEmulators.js";
 import { FIREBASE_CONFIG, getPorts } from "../../dev/emulators/project.js";
 import { createFirebase } from "../../services/firebase.js";
 import { addCleanup } from "./cleanup.js";
+import { onlineChecksByFirestore } from "./streamRecovery.js";
 
 // Firestore logs a warning for every denied write, which its caller already receives as an error.
 setLogLevel("error");
@@ -15,13 +16,16 @@ export function openFirebase({
   appName = randomUUID(),
   persistence = inMemoryPersistence,
   ports = getPorts(),
+  checkIsOnline = () => true,
 } = {}) {
   const firebase = createFirebase(FIREBASE_CONFIG, { appName, persistence });
   connectEmulators(firebase, "127.0.0.1", ports);
+  onlineChecksByFirestore.set(firebase.firestore, checkIsOnline);
   return firebase;
 }
 
 export async function closeFirebase({ app, firestore }) {
+  onlineChecksByFirestore.delete(firestore);
   await terminate(firestore);
   await deleteApp(app);
 }

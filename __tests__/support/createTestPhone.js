@@ -53,7 +53,12 @@ export async function createTestPhone({ user, createPersistence, serviceOverride
 
   async function openServices() {
     const previousAuth = firebase?.auth;
-    firebase = openFirebase({ appName, persistence, ports: network.ports });
+    firebase = openFirebase({
+      appName,
+      persistence,
+      ports: network.ports,
+      checkIsOnline: network.checkIsOnline,
+    });
     if (!previousAuth && user) {
       await signInWithEmailAndPassword(firebase.auth, user.email, user.password);
     } else if (previousAuth && !createPersistence) {

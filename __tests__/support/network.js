@@ -74,6 +74,7 @@ export async function createTestNetwork() {
   return {
     ports: { ...getPorts(), auth: port, functions: port },
     calls,
+    checkIsOnline: () => isOnline,
     connectivity: {
       subscribe(onChange) {
         listeners.add(onChange);
