@@ -1,12 +1,20 @@
-import { subscribeToUserId } from "../../../services/account";
-import { selectClientId, selectSessionStatus } from "../../../store/accountSlice";
+import { subscribeToAccount, subscribeToUserId } from "../../../services/account";
+import {
+  accountLoadRetried,
+  selectClientId,
+  selectSessionStatus,
+} from "../../../store/accountSlice";
 import { readCachedValue } from "../../../services/cache";
 import { createTestUser, waitUntil } from "../../support";
 import { createTestDevice } from "../../support/createTestDevice";
 
 jest.mock("../../../services/account", () => {
   const account = jest.requireActual("../../../services/account");
-  return { ...account, subscribeToUserId: jest.fn(account.subscribeToUserId) };
+  return {
+    ...account,
+    subscribeToAccount: jest.fn(account.subscribeToAccount),
+    subscribeToUserId: jest.fn(account.subscribeToUserId),
+  };
 });
 
 let user;
@@ -44,6 +52,14 @@ describe("while Auth has not yet reported the stored user", () => {
 
     expect(selectSessionStatus(device.store.getState())).toBe("signedOut");
   });
+});
+
+test("listens to the account again on a retry", () => {
+  subscribeToAccount.mockClear();
+
+  device.store.dispatch(accountLoadRetried());
+
+  expect(subscribeToAccount).toHaveBeenCalledTimes(1);
 });
 
 test("keeps the clientId across a restart", async () => {

@@ -1,3 +1,5 @@
+import { noop } from "es-toolkit";
+
 function fillField(page, label, text) {
   return page.getByLabel(label, { exact: true }).last().fill(text);
 }
@@ -16,6 +18,21 @@ export const scenes = {
       await setOnline(false);
       await waitForText("Needs connection");
       await capture("sign-in-offline");
+    },
+  },
+  "account-loading": {
+    user: null,
+    async run({ page, users, capture, press, waitForText, setOnline }) {
+      // Leaves each Firestore request unanswered.
+      await page.route(/google\.firestore/, noop);
+      await fillField(page, "Email", users.maya.email);
+      await fillField(page, "Password", users.maya.password);
+      await press("Sign in");
+      await waitForText("Sign out");
+      await capture("account-loading", { isAnimated: true });
+      await setOnline(false);
+      await waitForText("Try again");
+      await capture("account-offline");
     },
   },
   "sign-up": {
