@@ -7,15 +7,11 @@ import { Text } from "./Text";
 
 export function Notice({ message, title, status = "info", icon, actionLabel, onAction, style }) {
   const color = useColor(STATUS_STYLES[status].color);
+  const warningSurface = useColor("warningSurface");
+  const backgroundColor = status === "warning" ? warningSurface : getTint(color);
   useAnnouncement(status !== "info" && [title, message].filter(Boolean).join(". "));
   return (
-    <View
-      style={[
-        styles.notice,
-        { backgroundColor: getTint(color), borderColor: withAlpha(color, 0.3) },
-        style,
-      ]}
-    >
+    <View style={[styles.notice, { backgroundColor, borderColor: withAlpha(color, 0.3) }, style]}>
       <Icon name={icon ?? STATUS_STYLES[status].icon} color={color} />
       <View
         accessible

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useIsOnline } from "../../hooks/useIsOnline";
-import { createStyles, getTint, radius, spacing } from "../../theme";
+import { createStyles, radius, spacing } from "../../theme";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 
@@ -36,7 +36,7 @@ const useStyles = createStyles(({ colors }) => ({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     borderRadius: radius.control,
-    backgroundColor: getTint(colors.warning),
+    backgroundColor: colors.warningSurface,
   },
   gutter: { marginHorizontal: spacing.gutter, marginBottom: spacing.sm },
   message: { flex: 1 },

@@ -54,8 +54,8 @@ const useStyles = createStyles(({ colors }) => ({
     alignItems: "center",
     justifyContent: "center",
     borderRadius: radius.small,
-    backgroundColor: colors.inset,
+    backgroundColor: colors.field,
   },
   filledSlot: { boxShadow: `0 4px 12px ${withAlpha(colors.imageScrim, 0.4)}` },
-  emptySlot: { borderWidth: 1, borderColor: colors.border, overflow: "hidden" },
+  emptySlot: { borderWidth: 1, borderColor: colors.controlBorder, overflow: "hidden" },
 }));

@@ -1,6 +1,6 @@
 import { FlashList } from "@shopify/flash-list";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { ActivityIndicator, View, useWindowDimensions } from "react-native";
 import { useBottomClearance } from "../../hooks/useBottomClearance";
 import { spacing, useTheme } from "../../theme";
 import { getErrorMessage } from "../../translations/errorMessage";
@@ -8,6 +8,9 @@ import { ErrorState } from "./ErrorState";
 import { Notice } from "./Notice";
 import { SkeletonGrid, SkeletonRows } from "./Skeleton";
 import { ThemedRefreshControl } from "./ThemedRefreshControl";
+
+/** The fraction of the window's height in which a list without a header centers its message. */
+const MESSAGE_HEIGHT_RATIO = 0.625;
 
 /** A FlashList with the gutter, gaps, bottom clearance and states that every list shares. */
 export function VirtualList({
@@ -30,13 +33,14 @@ export function VirtualList({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const bottomClearance = useBottomClearance();
+  const { height: windowHeight } = useWindowDimensions();
   // FlashList has no gap, so each cell carries half of it on either side.
   const cellStyle = { paddingHorizontal: gap / 2, paddingBottom: gap };
 
   function renderPlaceholder() {
     if (isLoading) return skeleton ?? (numColumns > 1 ? <SkeletonGrid /> : <SkeletonRows />);
     return (
-      <View style={!header && styles.message}>
+      <View style={!header && { minHeight: windowHeight * MESSAGE_HEIGHT_RATIO }}>
         {error ? <ErrorState error={error} onRetry={onRetry} /> : emptyState}
       </View>
     );
@@ -84,7 +88,3 @@ export function VirtualList({
     />
   );
 }
-
-const styles = StyleSheet.create({
-  message: { minHeight: 400 },
-});

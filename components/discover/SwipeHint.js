@@ -57,7 +57,7 @@ const useStyles = createStyles(({ colors }) => ({
     justifyContent: "space-evenly",
     padding: spacing.sm,
   },
-  scrim: { backgroundColor: withAlpha(colors.imageScrim, 0.68) },
+  scrim: { backgroundColor: withAlpha(colors.imageScrim, 0.82) },
   diagram: { alignItems: "center", gap: 2 },
   middleRow: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
   direction: {

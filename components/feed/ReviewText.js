@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { MIN_TARGET_SIZE, createStyles, getTint, radius, spacing } from "../../theme";
+import { MIN_TARGET_SIZE, createStyles, radius, spacing } from "../../theme";
 import { Icon } from "../common/Icon";
 import { PressableScale } from "../common/PressableScale";
 import { Text } from "../common/Text";
@@ -53,7 +53,7 @@ const useStyles = createStyles(({ colors }) => ({
     gap: spacing.sm,
     padding: spacing.md,
     borderRadius: radius.control,
-    backgroundColor: getTint(colors.warning),
+    backgroundColor: colors.warningSurface,
   },
   warning: { flex: 1 },
 }));

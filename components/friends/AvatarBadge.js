@@ -15,10 +15,10 @@ export function AvatarBadge({ icon, color = "accentFill" }) {
 const useStyles = createStyles(({ colors }) => ({
   badge: {
     position: "absolute",
-    right: -4,
-    bottom: -4,
-    width: 23,
-    height: 23,
+    right: -5,
+    bottom: -6,
+    width: 21,
+    height: 21,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: radius.pill,

@@ -46,8 +46,8 @@ export function InviteResponse({ notification, style }) {
 
   return (
     <View style={[styles.row, style]}>
-      {status === "pending" && renderAnswerButton("accept", "primary")}
       {status === "pending" && renderAnswerButton("decline", "secondary")}
+      {status === "pending" && renderAnswerButton("accept", "primary")}
       {status === "declined" && (
         <Pill icon="close" color="textSecondary" label={t("invite.declined")} />
       )}

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { spacing } from "../../theme";
 import { Avatar } from "../common/Avatar";
+import { Card } from "../common/Card";
 import { Field } from "../common/Field";
 import { FormField } from "../common/FormField";
 import { RowGroup } from "../common/RowGroup";
@@ -33,7 +34,9 @@ export function ProfileFields({ control, photoUrl }) {
         hasCounter
       />
       <Field label={t("edit.color")}>
-        <AvatarColorPicker value={colorField.value} onChange={colorField.onChange} />
+        <Card>
+          <AvatarColorPicker value={colorField.value} onChange={colorField.onChange} />
+        </Card>
       </Field>
       {photoUrl && (
         <RowGroup>

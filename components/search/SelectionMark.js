@@ -9,7 +9,7 @@ export function SelectionMark({ isSelected }) {
       <Icon
         name={isSelected ? "checkmark" : "add"}
         size={18}
-        color={isSelected ? "onFill" : "accent"}
+        color={isSelected ? "onFill" : "text"}
       />
     </View>
   );

@@ -6,6 +6,7 @@ import { Header } from "../../components/common/Header";
 import { Screen } from "../../components/common/Screen";
 import { SkeletonRows } from "../../components/common/Skeleton";
 import { PollForm } from "../../components/polls/PollForm";
+import { PlanComparison } from "../../components/pro/PlanComparison";
 import { UpgradePrompt } from "../../components/pro/UpgradePrompt";
 import { useQuota } from "../../hooks/useQuota";
 import { useGetPollGroupQuery } from "../../store/pollsApi";
@@ -24,6 +25,7 @@ export function CreatePollScreen({ route }) {
     return (
       <Screen isScrollable header={header}>
         <UpgradePrompt limitName="polls" />
+        <PlanComparison highlightedLimitName="polls" />
       </Screen>
     );
   }

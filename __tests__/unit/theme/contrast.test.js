@@ -60,6 +60,8 @@ describe.each(Object.entries(THEMES))("%s theme", (_themeName, { colors, textCol
     ["onFill", "dangerFill"],
     ["onInverse", "inverse"],
     ["placeholder", "field"],
+    ["text", "warningSurface"],
+    ["warning", "warningSurface"],
   ])("%s is readable on %s", (token, surface) => {
     expect(getContrast(colors[token], colors[surface])).toBeGreaterThanOrEqual(MIN_CONTRAST);
   });
