@@ -4,6 +4,7 @@ import { getAuth } from "firebase-admin/auth";
 import { getFirestore } from "firebase-admin/firestore";
 import { createContext } from "../../functions/createContext.js";
 import { PROJECT_ID } from "../emulators/project.js";
+import "../emulators/retryClosedTransactions.js";
 import { createDevCatalogProviders } from "./fakes/catalogProviders.js";
 import { createDevLanguageModel } from "./fakes/languageModel.js";
 import { createFakePushSender } from "./fakes/pushSender.js";
