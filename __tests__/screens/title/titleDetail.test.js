@@ -3,7 +3,7 @@ import { getCalendarDate } from "@backrow/domain/watchEntries";
 import { fireEvent } from "@testing-library/react-native";
 import { subDays } from "date-fns/subDays";
 import { Share } from "react-native";
-import { createTestUser } from "../../support";
+import { createTestUser, readAdminDocument, waitUntil } from "../../support";
 import { findCardElement, getTopCard, renderDiscover } from "../../support/discover";
 import {
   buildEntryMutation,
@@ -143,6 +143,7 @@ test("pulling to refresh shows a friend's new review", async () => {
   const friend = await createServerUser();
   await createSocialFixtures().addFollow(user, friend);
   await applyMutations(friend, [buildReviewMutation(HEAT_ID, 5, "That diner scene")]);
+  await waitUntil(() => readAdminDocument(`recentFollowees/${user.uid}`));
 
   await pullToRefresh(app);
 
