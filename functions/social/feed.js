@@ -2,9 +2,11 @@ import { MAX_BATCH_SIZE } from "../common/documents.js";
 
 export const BACKFILL_EVENT_COUNT = 20;
 
-function setFeedCopy(transaction, userId, event) {
-  const copyRef = event.ref.firestore.doc(`users/${userId}/feed/${event.id}`);
-  transaction.set(copyRef, { ...event.data(), activityId: event.id });
+function setFeedCopies(transaction, userIds, event) {
+  const copy = { ...event.data(), activityId: event.id };
+  for (const userId of userIds) {
+    transaction.set(event.ref.firestore.doc(`users/${userId}/feed/${event.id}`), copy);
+  }
 }
 
 /** Deletes the feed copies that match query, and stops if the document at sourceRef exists again. */
@@ -36,7 +38,8 @@ function copyToFollowers(firestore, followsQuery, { activityId, actorId }) {
       return [];
     }
     const follows = await transaction.get(followsQuery);
-    follows.forEach((follow) => setFeedCopy(transaction, follow.get("followerId"), event));
+    const followerIds = follows.docs.map((follow) => follow.get("followerId"));
+    setFeedCopies(transaction, followerIds, event);
     return follows.docs;
   });
 }
@@ -72,5 +75,5 @@ export async function backfillFeed(transaction, firestore, { followerId, followe
       .orderBy("at", "desc")
       .limit(BACKFILL_EVENT_COUNT),
   );
-  events.forEach((event) => setFeedCopy(transaction, followerId, event));
+  events.forEach((event) => setFeedCopies(transaction, [followerId], event));
 }
