@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { RequestErrorNotice } from "../../components/auth/RequestErrorNotice";
+import { SessionProgress } from "../../components/auth/SessionProgress";
 import { Button } from "../../components/common/Button";
 import { Notice } from "../../components/common/Notice";
 import { Screen } from "../../components/common/Screen";
@@ -12,7 +13,6 @@ import { useDisclosure } from "../../hooks/useDisclosure";
 import { ONBOARDING_STEPS, useOnboardingForm } from "../../hooks/useOnboardingForm";
 import { useGetOnboardingDraftQuery } from "../../store/onboardingApi";
 import { spacing } from "../../theme";
-import { SessionLoadingScreen } from "../auth/SessionLoadingScreen";
 import { DeleteNewAccountScreen } from "./DeleteNewAccountScreen";
 
 function StepFooter({ form, answers, stepName, requestError, isSubmitting, submitStep }) {
@@ -80,11 +80,11 @@ function OnboardingSteps({ draft, onImportChoice }) {
 
 /** Calls `onImportChoice(shouldImport)` just before it creates the account. */
 export function OnboardingScreen({ onImportChoice }) {
-  const { data: draft } = useGetOnboardingDraftQuery();
+  const { data: draft, error, refetch } = useGetOnboardingDraftQuery();
   return draft ? (
     <OnboardingSteps draft={draft} onImportChoice={onImportChoice} />
   ) : (
-    <SessionLoadingScreen />
+    <SessionProgress error={error} onRetry={refetch} />
   );
 }
 

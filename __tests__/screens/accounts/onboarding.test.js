@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { fireEvent } from "@testing-library/react-native";
-import { createTestUser, readAdminDocument } from "../../support";
+import { readCachedValue } from "../../../services/cache";
+import { createTestUser, readAdminDocument, waitUntil } from "../../support";
 import { pressButton } from "../../support/pressButton";
 import { renderApp } from "../../support/renderApp";
 
@@ -136,6 +137,24 @@ test("keeps an answer when going back", async () => {
   await pressButton(app, "Back");
 
   expect(await app.findByRole("radio", { name: "United Kingdom" })).toBeChecked();
+});
+
+test("offers a retry when the draft cannot be read", async () => {
+  const { app } = await renderOnboarding();
+  const writeDraftText = (text) =>
+    app.services.database.write((connection) =>
+      connection.runAsync("REPLACE INTO cache (key, value) VALUES ('onboardingDraft', ?)", [text]),
+    );
+  await app.findByLabelText("Display name");
+  await waitUntil(() => readCachedValue(app.services.database, "onboardingDraft"));
+  await writeDraftText("not JSON");
+  await app.restart();
+  await app.findByRole("button", { name: "Try again" });
+  await writeDraftText(JSON.stringify({ stepIndex: 1, answers: {} }));
+
+  await pressButton(app, "Try again");
+
+  expect(await app.findByRole("progressbar", { name: "Step 2 of 5" })).toBeOnTheScreen();
 });
 
 test("shows no draft to the next account on the phone", async () => {
