@@ -1,16 +1,9 @@
-import { execFile } from "node:child_process";
-import { promisify } from "node:util";
 import { millisecondsInDay } from "date-fns/constants";
-import { PROJECT_ID } from "../../../dev/emulators/project";
 import { readAdminDocument } from "../../support";
 import { createServerUser } from "../../support/library";
+import { runOperatorScript } from "../../support/runOperatorScript";
 
-/** The inherited FIRESTORE_EMULATOR_HOST directs the command to the emulator. */
-function runSetPro(...args) {
-  return promisify(execFile)(process.execPath, ["functions/scripts/setPro.js", ...args], {
-    env: { ...process.env, GOOGLE_CLOUD_PROJECT: PROJECT_ID },
-  });
-}
+const runSetPro = (...args) => runOperatorScript("setPro", args);
 
 test("grant without --days gives Pro with no expiry", async () => {
   const { uid, username } = await createServerUser();

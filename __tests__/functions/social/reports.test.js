@@ -1,5 +1,7 @@
 import { getCommentTargetId } from "@backrow/domain/social";
 import { readReports } from "../../../functions/social/reports.js";
+import { adminFirestore } from "../../support/admin.js";
+import { runOperatorScript } from "../../support/runOperatorScript.js";
 import { createSocialFixtures, createTriggerlessContext } from "../../support/social.js";
 
 const context = createTriggerlessContext();
@@ -38,4 +40,15 @@ test("returns no text for a deleted target", async () => {
   const report = await addAndReadReport({ targetType: "review", targetId: "deleted" });
 
   expect(report.targetText).toBeNull();
+});
+
+test("the operator command prints each report as a line of JSON", async () => {
+  const { id } = await adminFirestore
+    .collection("reports")
+    .add({ targetType: "review", targetId: "deleted", createdAt: new Date() });
+
+  const { stdout } = await runOperatorScript("listReports", []);
+
+  const lines = stdout.trim().split("\n");
+  expect(lines.map((line) => JSON.parse(line).id)).toContain(id);
 });
