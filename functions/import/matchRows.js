@@ -2,8 +2,6 @@ import { getTitleSummary } from "@backrow/domain/titles";
 import { memoize, uniqBy } from "es-toolkit";
 import { addGroupNames } from "./groupNames.js";
 
-const NO_MATCH = { title: null, alternatives: [] };
-
 function getQuery({ name, originalName, year, imdbId, type }) {
   return { name, originalName, year, imdbId, type };
 }
@@ -49,6 +47,13 @@ export async function matchWaitingRows(rows, resolveTitles) {
 
 /** Adds `status`, `title`, `alternatives` and `groupName` to each parsed row. */
 export function matchRows(parsedRows, resolveTitles) {
-  const rows = parsedRows.map((row) => ({ ...row, ...NO_MATCH, status: getInitialStatus(row) }));
+  // Node 20 copies an object several times slower when new keys follow the spread.
+  const rows = parsedRows.map((row) => ({
+    status: getInitialStatus(row),
+    title: null,
+    alternatives: [],
+    groupName: row.name,
+    ...row,
+  }));
   return matchWaitingRows(rows, resolveTitles);
 }

@@ -15,13 +15,13 @@ function getGroupId({ groupName, year, imdbId, type, skipReason, isEpisode, titl
 function buildGroup(rows, id) {
   const [row] = rows;
   return {
-    ...pick(row, ["status", "title", "alternatives", "skipReason", "destination"]),
-    ...pick(row, ["fileName", "rowNumber", "year", "date", "isDateExact"]),
     id,
     name: row.groupName,
     stars: rows.findLast(({ stars, isEpisode }) => stars && !isEpisode)?.stars ?? null,
     warning: row.warning ?? null,
     rowCount: rows.length,
+    ...pick(row, ["status", "title", "alternatives", "skipReason", "destination"]),
+    ...pick(row, ["fileName", "rowNumber", "year", "date", "isDateExact"]),
   };
 }
 

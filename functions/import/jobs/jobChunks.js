@@ -1,9 +1,8 @@
 import { deserialize, serialize } from "node:v8";
 import { gunzipSync, gzipSync } from "node:zlib";
 import { getImportChunkPath, getImportJobPath } from "@backrow/domain/imports";
-import { chunk, mapValues, range, sumBy, uniq } from "es-toolkit";
+import { mapValues, range, sumBy, uniq } from "es-toolkit";
 import { chunkByBytes } from "../../common/chunkByBytes.js";
-import { MAX_BATCH_SIZE } from "../../common/documents.js";
 import { planImport } from "../planImport.js";
 import { buildSections } from "../sections.js";
 
@@ -33,19 +32,26 @@ function buildChunks(location, payloads) {
   }));
 }
 
-async function readBytes(firestore, location, chunkCount) {
-  const snapshots = await firestore.getAll(
-    ...range(chunkCount).map((index) => firestore.doc(getImportChunkPath({ ...location, index }))),
+function getChunkReferences(firestore, location, chunkCount) {
+  return range(chunkCount).map((index) =>
+    firestore.doc(getImportChunkPath({ ...location, index })),
   );
+}
+
+async function readBytes(firestore, location, chunkCount) {
+  const snapshots = await firestore.getAll(...getChunkReferences(firestore, location, chunkCount));
   return Buffer.concat(snapshots.map((snapshot) => snapshot.get("payload")));
 }
 
-async function writeChunks(firestore, lease, chunks) {
-  for (const batchChunks of chunk(chunks, CHUNKS_PER_BATCH)) {
-    await lease.commit({}, (batch) =>
-      batchChunks.forEach(({ path, fields }) => batch.set(firestore.doc(path), fields)),
-    );
-  }
+function writeChunks(firestore, lease, chunks) {
+  return lease.commitInBatches(chunks, {
+    batchSize: CHUNKS_PER_BATCH,
+    addWrite: (batch, { path, fields }) => batch.set(firestore.doc(path), fields),
+  });
+}
+
+function getFileLocation(job) {
+  return { jobId: job.id, revision: FILE_REVISION, name: "file" };
 }
 
 export function countFileChunks(bytes) {
@@ -53,13 +59,16 @@ export function countFileChunks(bytes) {
 }
 
 export function saveJobFile(firestore, lease, bytes) {
-  const location = { jobId: lease.job.id, revision: FILE_REVISION, name: "file" };
-  return writeChunks(firestore, lease, buildChunks(location, splitBytes(bytes)));
+  return writeChunks(firestore, lease, buildChunks(getFileLocation(lease.job), splitBytes(bytes)));
 }
 
 export function readJobFile(firestore, job) {
-  const location = { jobId: job.id, revision: FILE_REVISION, name: "file" };
-  return readBytes(firestore, location, job.fileChunkCount);
+  return readBytes(firestore, getFileLocation(job), job.fileChunkCount);
+}
+
+export function deleteJobFile(firestore, { job, commitInBatches }) {
+  const references = getChunkReferences(firestore, getFileLocation(job), job.fileChunkCount);
+  return commitInBatches(references, { addWrite: (batch, reference) => batch.delete(reference) });
 }
 
 export async function readJobRows(firestore, job) {
@@ -72,18 +81,16 @@ export async function deleteChunks(firestore, lease, keptRevisions) {
   const chunks = firestore.doc(getImportJobPath(lease.job.id)).collection("chunks");
   const { docs } = await chunks.select("revision").get();
   const staleChunks = docs.filter((snapshot) => !keptRevisions.includes(snapshot.get("revision")));
-  for (const snapshots of chunk(staleChunks, MAX_BATCH_SIZE - 1)) {
-    await lease.commit({}, (batch) => snapshots.forEach(({ ref }) => batch.delete(ref)));
-  }
+  await lease.commitInBatches(staleChunks, { addWrite: (batch, { ref }) => batch.delete(ref) });
 }
 
 /** Deletes the job and its chunks in one batch, so that neither outlives the other. */
 export async function deleteJob(firestore, lease) {
   const jobReference = firestore.doc(getImportJobPath(lease.job.id));
   const chunkReferences = await jobReference.collection("chunks").listDocuments();
-  await lease.commit({}, (batch) =>
-    [...chunkReferences, jobReference].forEach((reference) => batch.delete(reference)),
-  );
+  const batch = firestore.batch();
+  chunkReferences.forEach((reference) => batch.delete(reference));
+  await lease.commitDeletion(batch);
 }
 
 function countRows(rows, today) {

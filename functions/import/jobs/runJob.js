@@ -3,7 +3,7 @@ import { milliseconds } from "date-fns/milliseconds";
 import { compact, uniq } from "es-toolkit";
 import { matchRows, matchWaitingRows } from "../matchRows.js";
 import { applyCorrections } from "../sections.js";
-import { deleteChunks, readJobFile, readJobRows, saveJobRows } from "./jobChunks.js";
+import { deleteChunks, deleteJobFile, readJobFile, readJobRows, saveJobRows } from "./jobChunks.js";
 import { addToLibrary, removeFromLibrary } from "./writeLibrary.js";
 
 export const PREVIEW_LIFETIME_MS = milliseconds({ days: 7 });
@@ -53,7 +53,7 @@ async function importRows(context, lease) {
   const newRows = (await readCorrectedRows(context, lease)).filter((row) => !row.isImported);
   await addToLibrary(firestore, lease, newRows);
   // The file can hold more than history, such as an email address, so it is not kept.
-  await deleteChunks(firestore, lease, [lease.job.revision]);
+  await deleteJobFile(firestore, lease);
   return { state: "done", dueAt: lease.job.sections.waiting.rowCount > 0 ? getNow() : null };
 }
 

@@ -8,17 +8,17 @@ import {
 } from "@backrow/domain/paths";
 import { buildReview } from "@backrow/domain/reviews";
 import { buildWatchEntry } from "@backrow/domain/watchEntries";
-import { chunk, compact, mapValues, uniq } from "es-toolkit";
+import { compact, countBy, groupBy, mapValues, uniq } from "es-toolkit";
 import { FieldValue } from "firebase-admin/firestore";
-import { MAX_BATCH_SIZE, readDocuments, readDocumentsOfTitles } from "../../common/documents.js";
+import { readDocuments, readDocumentsOfTitles } from "../../common/documents.js";
 import { refreshListSummary } from "../../library/listSummary.js";
 import { deleteWithTombstone } from "../../library/tombstones.js";
 import { getNoonInstant } from "../calendarDate.js";
 import { planImport } from "../planImport.js";
+import { WRITES_PER_BATCH } from "./jobLease.js";
 
-// Every batch also updates the job, and a delete also writes a tombstone.
-const CREATES_PER_BATCH = MAX_BATCH_SIZE - 1;
-const DELETES_PER_BATCH = Math.floor(CREATES_PER_BATCH / 2);
+/** A delete also writes a tombstone. */
+const DELETES_PER_BATCH = Math.floor(WRITES_PER_BATCH / 2);
 
 /** For more titles, reading the whole library is faster than one query per 30 of them. */
 export const MAX_QUERIED_TITLE_COUNT = 300;
@@ -31,17 +31,21 @@ function getLibraryQueries(firestore, userId) {
   };
 }
 
-/** Returns the user's library, or at least the part of it that concerns titleIds. */
-async function readLibrary(firestore, userId, titleIds) {
+function readDocumentsOfRows(query, rows) {
+  const titleIds = uniq(compact(rows.map((row) => row.title?.id)));
+  return titleIds.length > MAX_QUERIED_TITLE_COUNT
+    ? readDocuments(query)
+    : readDocumentsOfTitles(query, titleIds);
+}
+
+/** Returns the user's library, or at least the part of it that concerns rows. */
+async function readLibrary(firestore, userId, rows) {
   const queries = getLibraryQueries(firestore, userId);
-  const readQuery = (query) =>
-    titleIds.length > MAX_QUERIED_TITLE_COUNT
-      ? readDocuments(query)
-      : readDocumentsOfTitles(query, titleIds);
+  const { history = [], watchlist = [] } = groupBy(rows, (row) => row.destination);
   const [entries, reviews, items] = await Promise.all([
-    readQuery(queries.entries.select("titleId", "watchedAt")),
-    readQuery(queries.reviews.select("titleId")),
-    readQuery(queries.wantToWatch.select("titleId")),
+    readDocumentsOfRows(queries.entries.select("titleId", "watchedAt"), history),
+    readDocumentsOfRows(queries.reviews.select("titleId"), rows),
+    readDocumentsOfRows(queries.wantToWatch.select("titleId"), watchlist),
   ]);
   return {
     entries,
@@ -58,12 +62,12 @@ function buildDocuments(plan, { userId, createdAt, timeZone, includesRatings, ad
   const entries = plan.entries.map((entry) => ({
     kind: "entries",
     path: getWatchEntryPath(userId, entry.title.id, entry.watchedAt),
-    fields: buildWatchEntry({ ...entry, userId, source: "import", createdAt }),
+    fields: buildWatchEntry({ userId, source: "import", createdAt, ...entry }),
   }));
   const reviews = plan.reviews.map((review) => ({
     kind: "reviews",
     path: getReviewPath(userId, review.title.id),
-    fields: buildReview({ ...review, userId, createdAt: getReviewTime(review.date) }),
+    fields: buildReview({ userId, createdAt: getReviewTime(review.date), ...review }),
   }));
   const items = plan.wantToWatchTitles.map((title, index) => ({
     kind: "wantToWatch",
@@ -87,25 +91,25 @@ function buildDocuments(plan, { userId, createdAt, timeZone, includesRatings, ad
  */
 export async function addToLibrary(firestore, lease, rows) {
   const { job } = lease;
-  const titleIds = uniq(compact(rows.map((row) => row.title?.id)));
-  const library = await readLibrary(firestore, job.userId, titleIds);
+  const library = await readLibrary(firestore, job.userId, rows);
   const plan = planImport(rows, { today: job.importDate, library });
   const documents = buildDocuments(plan, job);
   let completedCount = 0;
 
-  for (const batchDocuments of chunk(documents, CREATES_PER_BATCH)) {
-    completedCount += batchDocuments.length;
-    const added = mapValues(
-      job.added,
-      (count, kind) => count + batchDocuments.filter((document) => document.kind === kind).length,
-    );
-    await lease.commit({ added, progress: completedCount / documents.length }, (batch) => {
-      for (const { path, fields } of batchDocuments) {
-        const updatedAt = FieldValue.serverTimestamp();
-        batch.create(firestore.doc(path), { ...fields, importJobId: job.id, updatedAt });
-      }
-    });
-  }
+  await lease.commitInBatches(documents, {
+    addWrite(batch, { path, fields }) {
+      const updatedAt = FieldValue.serverTimestamp();
+      batch.create(firestore.doc(path), { importJobId: job.id, updatedAt, ...fields });
+    },
+    getFields(batchDocuments) {
+      completedCount += batchDocuments.length;
+      const countsByKind = countBy(batchDocuments, (document) => document.kind);
+      return {
+        added: mapValues(job.added, (count, kind) => count + (countsByKind[kind] ?? 0)),
+        progress: completedCount / documents.length,
+      };
+    },
+  });
   await refreshWantToWatch(firestore, job);
 }
 
@@ -116,18 +120,16 @@ export async function removeFromLibrary(firestore, lease) {
 
   for (const query of Object.values(getLibraryQueries(firestore, job.userId))) {
     const { docs } = await query.where("importJobId", "==", job.id).select().get();
-    for (const snapshots of chunk(docs, DELETES_PER_BATCH)) {
-      await lease.commit({ progress: job.progress + snapshots.length / addedCount }, (batch) => {
-        for (const { ref, updateTime } of snapshots) {
-          const precondition = { lastUpdateTime: updateTime };
-          deleteWithTombstone(firestore, batch, {
-            ownerId: job.userId,
-            path: ref.path,
-            precondition,
-          });
-        }
-      });
-    }
+    await lease.commitInBatches(docs, {
+      batchSize: DELETES_PER_BATCH,
+      addWrite: (batch, { ref, updateTime }) =>
+        deleteWithTombstone(firestore, batch, {
+          ownerId: job.userId,
+          path: ref.path,
+          precondition: { lastUpdateTime: updateTime },
+        }),
+      getFields: (snapshots) => ({ progress: job.progress + snapshots.length / addedCount }),
+    });
   }
   await refreshWantToWatch(firestore, job);
 }

@@ -6,8 +6,6 @@ import { deburr, maxBy } from "es-toolkit";
 import { decode, encodingExists } from "iconv-lite";
 import { findFormat, getKnownHeaders } from "./formats.js";
 
-// Tab is first, so that a one-column file keeps the commas in its titles.
-const DELIMITERS = ["\t", ",", ";", "|"];
 const LINE_ENDS = ["\r\n", "\n", "\r"];
 const AFTER_LINE_END = /(?<=\n|\r(?!\n))/;
 const MAX_HEADER_OFFSET = 16_384;
@@ -30,6 +28,11 @@ function normalizeHeader(label) {
     .replace(/\([^()]*\)|[^\p{L}\p{N}]/gu, "");
 }
 
+/** Tab is always first, so that a one-column file keeps the commas in its titles. */
+function getDelimiters(line) {
+  return ["\t", ...[",", ";", "|"].filter((delimiter) => line.includes(delimiter))];
+}
+
 function readHeaderCandidate(line, lineIndex, delimiter) {
   const [labels = []] = parse(line, { ...CSV_OPTIONS, delimiter, skip_records_with_error: true });
   const headers = labels.map(normalizeHeader);
@@ -49,7 +52,7 @@ function findHeader(leadingText) {
   const candidates = leadingText
     .split(AFTER_LINE_END, MAX_HEADER_LINE_INDEX)
     .flatMap((line, lineIndex) =>
-      DELIMITERS.map((delimiter) => readHeaderCandidate(line, lineIndex, delimiter)),
+      getDelimiters(line).map((delimiter) => readHeaderCandidate(line, lineIndex, delimiter)),
     );
   return maxBy(candidates.filter(Boolean), (candidate) => candidate.knownCount);
 }
