@@ -28,6 +28,8 @@ async function enterIdentity(app, username = randomUUID().slice(0, 8)) {
 
 async function advanceToGenres(app, username) {
   await enterIdentity(app, username);
+  // The emulator hides new documents from a client whose read coincides with their creation.
+  await app.findByText("That username is available.");
   await continueToStep(app, 2);
   fireEvent.changeText(app.getByLabelText("Search countries"), "kingdom");
   await toggleControl(app, "radio", "United Kingdom");
